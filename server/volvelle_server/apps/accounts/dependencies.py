@@ -1,0 +1,34 @@
+from typing import Annotated
+
+from fastapi import Depends, Request
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+
+from volvelle_server.apps.accounts.rate_limits import build_ip_limit, count_event
+from volvelle_server.apps.accounts.sessions import TokenClaims, check_session, decode_token
+from volvelle_server.config.dependencies import DatabaseDependency, SettingsDependency
+from volvelle_server.config.errors import ApiError, ErrorCode
+
+bearer_scheme = HTTPBearer(bearerFormat="JWT", auto_error=False)
+
+
+async def authenticate_request(
+    credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
+    database: DatabaseDependency,
+    settings: SettingsDependency,
+) -> TokenClaims:
+    if credentials is None:
+        raise ApiError(ErrorCode.UNAUTHORIZED)
+    claims = decode_token(settings, credentials.credentials)
+    await check_session(database, claims)
+    return claims
+
+
+async def limit_requests_by_ip(
+    request: Request, database: DatabaseDependency, settings: SettingsDependency
+) -> None:
+    limit = build_ip_limit(settings, request.client.host if request.client else "")
+    async with database.connect_autocommit() as connection:
+        await count_event(connection, limit)
+
+
+ClaimsDependency = Annotated[TokenClaims, Depends(authenticate_request)]
