@@ -1,0 +1,55 @@
+import type { ReactNode, Ref } from 'react';
+import { FlatList, type FlatListProps, StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/constants/theme';
+
+import { Screen } from './Screen';
+import { type HeaderProps, LargeTitle } from './ScreenHeader';
+import { useCollapsingHeader } from './useCollapsingHeader';
+
+interface ListScreenProps<Item> extends HeaderProps, Omit<FlatListProps<Item>, 'ListHeaderComponent' | 'onScroll'> {
+  /** Scrolls with the list, under the title. */
+  header?: ReactNode;
+  /** Rendered over the list: floating buttons and sheets. */
+  children?: ReactNode;
+  listRef?: Ref<FlatList<Item>>;
+}
+
+/** A `FlatList` screen with a collapsing large title. */
+export function ListScreen<Item>({
+  title,
+  subtitle,
+  onBack,
+  backIcon,
+  actions,
+  header,
+  children,
+  listRef,
+  contentContainerStyle,
+  ...listProps
+}: ListScreenProps<Item>): ReactNode {
+  const { headerBar, scrollProps, contentStyle } = useCollapsingHeader({ title, onBack, backIcon, actions });
+  return (
+    <Screen edges={[]}>
+      {headerBar}
+      <FlatList
+        ref={listRef}
+        keyboardDismissMode="on-drag"
+        {...scrollProps}
+        {...listProps}
+        contentContainerStyle={[contentStyle, contentContainerStyle]}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <LargeTitle title={title} subtitle={subtitle} />
+            {header}
+          </View>
+        }
+      />
+      {children}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.lg, paddingBottom: spacing.lg },
+});

@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+import { createThemedStyles } from '@/hooks/useTheme';
+
+import { ColorDot } from './ColorDot';
+import { Icon, type IconName } from './Icon';
+import { TactilePressable } from './TactilePressable';
+import { Text } from './Text';
+
+interface ChipProps {
+  label: string;
+  onPress: () => void;
+  icon?: IconName;
+  trailingIcon?: IconName;
+  dotColor?: string;
+  /** When defined, the chip is a checkbox; otherwise it is a button. */
+  isSelected?: boolean;
+  isDisabled?: boolean;
+  'aria-label'?: string;
+  testID?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A pill: a field that opens a picker, or a filter. */
+export function Chip({
+  label,
+  icon,
+  trailingIcon,
+  dotColor,
+  isSelected,
+  isDisabled = false,
+  style,
+  ...pressableProps
+}: ChipProps): ReactNode {
+  const styles = useStyles();
+  const tone = isSelected ? 'inverse' : 'primary';
+  return (
+    <TactilePressable
+      aria-label={label}
+      {...pressableProps}
+      role={isSelected === undefined ? 'button' : 'checkbox'}
+      aria-checked={isSelected}
+      disabled={isDisabled}
+      style={[styles.chip, isSelected && styles.selected, isDisabled && styles.disabled, style]}
+    >
+      {icon && <Icon name={icon} size={17} tone={tone} />}
+      {dotColor !== undefined && <ColorDot color={dotColor} />}
+      <Text variant="label" tone={tone} numberOfLines={2} style={styles.label}>
+        {label}
+      </Text>
+      {trailingIcon && <Icon name={trailingIcon} size={16} tone={tone} />}
+    </TactilePressable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, radii, shadows, sizes, spacing }) => ({
+  chip: {
+    minHeight: sizes.touchTarget,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.control,
+  },
+  selected: { backgroundColor: colors.enamel, boxShadow: shadows.print },
+  disabled: { opacity: 0.5 },
+  label: { flexShrink: 1 },
+}));

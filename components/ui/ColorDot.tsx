@@ -1,0 +1,11 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+interface ColorDotProps {
+  color: string;
+  size?: number;
+}
+
+export function ColorDot({ color, size = 8 }: ColorDotProps): ReactNode {
+  return <View style={{ width: size, height: size, borderRadius: size / 2, backgroundColor: color }} />;
+}

@@ -1,0 +1,95 @@
+import type { ReactNode } from 'react';
+import { AccessibilityInfo, Platform, View } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+
+import { radii, sizes, spacing } from '@/constants/theme';
+import { useFloatingOffset } from '@/hooks/useBottomClearance';
+import { useIsContentHidden } from '@/hooks/useIsContentHidden';
+import { createThemedStyles } from '@/hooks/useTheme';
+
+import { Button } from './Button';
+import { Icon, type IconName } from './Icon';
+import { GlossyFill } from './Materials';
+import { Text } from './Text';
+
+const SHORT_DURATION_MS = 3500;
+const LONG_DURATION_MS = 7000;
+
+type ToastTone = 'info' | 'success' | 'error';
+
+interface ToastOptions {
+  message: string;
+  tone?: ToastTone;
+  action?: { label: string; onPress: () => void };
+}
+
+const iconByTone: Record<ToastTone, IconName> = { info: 'info', success: 'check-circle', error: 'alert-circle' };
+
+export function showToast(options: ToastOptions): void {
+  const isLong = options.action !== undefined || options.tone === 'error';
+  Toast.show({ type: 'message', props: options, visibilityTime: isLong ? LONG_DURATION_MS : SHORT_DURATION_MS });
+  AccessibilityInfo.announceForAccessibility(options.message);
+}
+
+function ToastMessage({ message, tone = 'info', action }: ToastOptions): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.toast}>
+      <GlossyFill gradient={tone === 'error' ? 'destructiveButton' : 'tabBar'} borderRadius={radii.pill} />
+      <Icon name={iconByTone[tone]} tone={tone === 'error' ? 'inverse' : 'highlight'} />
+      <Text variant="label" tone="inverse" style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <Button
+          variant="text"
+          tone={tone === 'error' ? 'inverse' : 'highlight'}
+          label={action.label}
+          onPress={() => {
+            Toast.hide();
+            action.onPress();
+          }}
+          style={styles.action}
+        />
+      )}
+    </View>
+  );
+}
+
+const toastConfig: ToastConfig = {
+  // A hidden toast renders nothing, so screen readers cannot reach its action.
+  message: ({ isVisible, props }: ToastConfigParams<ToastOptions>) => isVisible && <ToastMessage {...props} />,
+};
+
+/** Mount once, after the navigator. */
+export function ToastHost(): ReactNode {
+  const bottomOffset = useFloatingOffset() + sizes.tabBar + spacing.md;
+  const isContentHidden = useIsContentHidden();
+  if (isContentHidden) return null;
+
+  const toast = <Toast config={toastConfig} type="message" position="bottom" bottomOffset={bottomOffset} />;
+  // iOS presents modal screens above the root view, where they would cover the toast.
+  return Platform.OS === 'ios' ? (
+    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>{toast}</FullWindowOverlay>
+  ) : (
+    toast
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
+  toast: {
+    alignSelf: 'stretch',
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.iconGap,
+    marginHorizontal: spacing.md,
+    paddingHorizontal: spacing.card,
+    borderRadius: radii.pill,
+    backgroundColor: colors.enamel,
+    boxShadow: shadows.floating,
+  },
+  message: { flex: 1, paddingVertical: spacing.md },
+  action: { maxWidth: '45%', marginRight: -spacing.xs },
+}));
