@@ -14,7 +14,7 @@ interface FillProps {
 
 export function Grain({ borderRadius }: FillProps): ReactNode {
   return (
-    <View aria-hidden style={[styles.fill, styles.grain, { borderRadius }]}>
+    <View aria-hidden style={[styles.fill, { borderRadius }]}>
       <Image source={grainTexture} resizeMode="repeat" fadeDuration={0} style={styles.texture} />
     </View>
   );
@@ -57,7 +57,6 @@ export function GlossyFill({ gradient, borderRadius }: GlossyFillProps): ReactNo
 
 const styles = StyleSheet.create({
   fill: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
-  grain: { opacity: 0.5 },
   texture: { width: '100%', height: '100%' },
   bevel: { boxShadow: 'inset 0 1px 0 rgba(255, 255, 255, 0.35), inset 0 -2px 2px rgba(50, 25, 0, 0.25)' },
 });
