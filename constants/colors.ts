@@ -19,6 +19,7 @@ export const materialColors = {
   tape: 'rgba(226, 203, 140, 0.78)',
   vinyl: '#17140F',
   viewerBackground: '#0B0907',
+  viewerControl: 'rgba(48, 41, 32, 0.85)',
 };
 
 export const gradients = {

@@ -10,13 +10,15 @@ import { useTheme } from '@/hooks/useTheme';
 interface MemoryPhotoProps {
   photoId: string;
   contentFit?: 'cover' | 'contain';
+  /** Decodes every pixel, for zooming. */
+  isFullResolution?: boolean;
   /** Called once the photo is drawn. */
   onDisplay?: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Fills its parent. Shows a placeholder while the photo's file is missing or unreadable. */
-export function MemoryPhoto({ photoId, contentFit = 'cover', onDisplay, style }: MemoryPhotoProps): ReactNode {
+export function MemoryPhoto({ photoId, contentFit = 'cover', isFullResolution = false, onDisplay, style }: MemoryPhotoProps): ReactNode {
   const { motion } = useTheme();
   const uri = usePhotoUri(photoId);
   const [failedUri, setFailedUri] = useState<string | null>(null);
@@ -31,6 +33,7 @@ export function MemoryPhoto({ photoId, contentFit = 'cover', onDisplay, style }:
           alt=""
           recyclingKey={photoId}
           contentFit={contentFit}
+          allowDownscaling={!isFullResolution}
           // A disk cache would keep a copy of the photo after the memory is erased.
           cachePolicy="memory"
           transition={onDisplay ? 0 : motion.fadeDurationMs}
