@@ -1,0 +1,54 @@
+/** Packages that are published as untranspiled ES modules or Flow. */
+const TRANSFORMED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@reduxjs',
+  'immer',
+  'react-redux',
+  'uuid',
+  'marked',
+  'htmlparser2',
+  'dom(handler|utils|elementtype|-serializer)',
+  'entities',
+  'supercluster',
+  'kdbush',
+];
+
+const sharedConfig = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  modulePathIgnorePatterns: ['<rootDir>/(server|dist)/'],
+  transformIgnorePatterns: [
+    `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+    '/node_modules/@react-native/babel-preset/',
+  ],
+};
+
+const createPlatformProject = (platform) => ({
+  ...sharedConfig,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  resolver: 'react-native-worklets/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/setUpJest.ts'],
+  testMatch: ['<rootDir>/**/*.test.{ts,tsx}'],
+  testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/integration/'],
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+    {
+      // These tests use real sockets and processes, which the phone presets replace with mocks.
+      ...sharedConfig,
+      displayName: 'integration',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/test/integration/**/*.test.ts'],
+    },
+  ],
+};
