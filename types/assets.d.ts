@@ -1,0 +1,19 @@
+declare module '*.png' {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module '*.jpg' {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module '*.wav' {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module '*.zip' {
+  const assetId: number;
+  export default assetId;
+}

@@ -1,0 +1,5 @@
+export const DEEP_LINK_PREFIX = 'volvelle://';
+
+export function buildMemoryLink(memoryId: string): string {
+  return `${DEEP_LINK_PREFIX}memory/${encodeURIComponent(memoryId)}`;
+}

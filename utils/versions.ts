@@ -1,0 +1,31 @@
+import { MAX_ANCESTOR_COUNT } from '@/constants/limits';
+import type { Timestamp } from '@/types/dates';
+import type { SyncFields, VersionHistory } from '@/types/journal';
+
+/** The time and the id source of one local write. */
+export interface WriteContext {
+  now: Timestamp;
+  createId(): string;
+}
+
+/**
+ * Returns the sync fields of a local write that replaces `stored`. `updatedAt` increases even if the clock went
+ * back. `base` is the version that the user edited, which differs from `stored` if a sync arrived meanwhile.
+ */
+export function createVersion(
+  context: WriteContext,
+  stored: SyncFields | null,
+  base: VersionHistory | null = stored,
+): SyncFields {
+  return {
+    updatedAt: stored ? Math.max(context.now, stored.updatedAt + 1) : context.now,
+    deletedAt: null,
+    changeId: context.createId(),
+    ancestorIds: base ? [...base.ancestorIds, base.changeId].slice(-MAX_ANCESTOR_COUNT) : [],
+    isDirty: true,
+  };
+}
+
+export function createTombstoneVersion(context: WriteContext, stored: SyncFields): SyncFields {
+  return { ...createVersion(context, stored), deletedAt: context.now };
+}
