@@ -1,0 +1,6 @@
+// OWNER: songs
+import type { AudioPlayer } from './types';
+
+export function createAudioPlayer(): AudioPlayer {
+  return {};
+}

@@ -1,0 +1,6 @@
+// OWNER: sync
+import type { Connectivity } from './types';
+
+export function createConnectivity(): Connectivity {
+  return {};
+}

@@ -1,0 +1,2 @@
+// OWNER: sync
+export interface Connectivity {}

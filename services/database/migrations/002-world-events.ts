@@ -1,0 +1,2 @@
+// OWNER: events
+export const WORLD_EVENTS_MIGRATION = 'SELECT 1;';

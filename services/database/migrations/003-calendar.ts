@@ -1,0 +1,2 @@
+// OWNER: surfaces
+export const CALENDAR_MIGRATION = 'SELECT 1;';

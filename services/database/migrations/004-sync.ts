@@ -1,0 +1,2 @@
+// OWNER: sync
+export const SYNC_MIGRATION = 'SELECT 1;';

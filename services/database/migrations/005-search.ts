@@ -1,0 +1,2 @@
+// OWNER: trust
+export const SEARCH_MIGRATION = 'SELECT 1;';

@@ -1,0 +1,19 @@
+import { openDatabaseAsync } from 'expo-sqlite';
+
+import { createDatabase } from './createDatabase';
+import type { Database } from './types';
+
+/** Opens and migrates the database file. A failure leaves the file untouched. */
+export async function openDatabase(fileName: string): Promise<Database> {
+  const connection = await openDatabaseAsync(fileName);
+  try {
+    // secure_delete overwrites erased text. busy_timeout covers Android's widget task, which has its own runtime.
+    await connection.execAsync(
+      'PRAGMA busy_timeout = 5000; PRAGMA journal_mode = WAL; PRAGMA secure_delete = ON',
+    );
+    return await createDatabase(connection);
+  } catch (error) {
+    await connection.closeAsync();
+    throw error;
+  }
+}

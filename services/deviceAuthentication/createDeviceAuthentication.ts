@@ -1,0 +1,6 @@
+// OWNER: trust
+import type { DeviceAuthentication } from './types';
+
+export function createDeviceAuthentication(): DeviceAuthentication {
+  return {};
+}

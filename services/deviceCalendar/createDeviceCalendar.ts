@@ -1,0 +1,6 @@
+// OWNER: surfaces
+import type { DeviceCalendar } from './types';
+
+export function createDeviceCalendar(): DeviceCalendar {
+  return {};
+}

@@ -1,0 +1,6 @@
+// OWNER: places
+import type { DeviceLocation } from './types';
+
+export function createDeviceLocation(): DeviceLocation {
+  return {};
+}

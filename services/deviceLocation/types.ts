@@ -1,0 +1,2 @@
+// OWNER: places
+export interface DeviceLocation {}

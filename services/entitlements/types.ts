@@ -1,0 +1,6 @@
+// OWNER: premium
+import type { Entitlement } from '@/types/premium';
+
+export interface Entitlements {
+  current(): Promise<Entitlement>;
+}

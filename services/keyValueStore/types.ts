@@ -1,0 +1,6 @@
+/** Small values that belong to this phone and are never synced. */
+export interface KeyValueStore {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}

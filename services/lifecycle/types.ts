@@ -1,0 +1,7 @@
+/** `inactive` is iOS only: the app switcher, a system prompt or an incoming call covers the app. */
+export type LifecycleState = 'active' | 'inactive' | 'background';
+
+export interface Lifecycle {
+  /** Returns the function that unsubscribes. */
+  subscribe(listener: (state: LifecycleState) => void): () => void;
+}

@@ -1,0 +1,6 @@
+// OWNER: places
+import type { Maps } from './types';
+
+export function createMaps(): Maps {
+  return {};
+}

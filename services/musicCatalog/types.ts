@@ -1,0 +1,2 @@
+// OWNER: songs
+export interface MusicCatalog {}

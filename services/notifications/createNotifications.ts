@@ -1,0 +1,6 @@
+// OWNER: resurface
+import type { Notifications } from './types';
+
+export function createNotifications(): Notifications {
+  return {};
+}

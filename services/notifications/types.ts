@@ -1,0 +1,2 @@
+// OWNER: resurface
+export interface Notifications {}

@@ -1,0 +1,6 @@
+// OWNER: editor
+import type { PhotoPicker } from './types';
+
+export function createPhotoPicker(): PhotoPicker {
+  return {};
+}

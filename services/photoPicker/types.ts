@@ -1,0 +1,2 @@
+// OWNER: editor
+export interface PhotoPicker {}

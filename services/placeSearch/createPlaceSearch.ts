@@ -1,0 +1,6 @@
+// OWNER: places
+import type { PlaceSearch } from './types';
+
+export function createPlaceSearch(): PlaceSearch {
+  return {};
+}

@@ -1,0 +1,6 @@
+// OWNER: trust
+import type { ScreenPrivacy } from './types';
+
+export function createScreenPrivacy(): ScreenPrivacy {
+  return {};
+}

@@ -1,0 +1,2 @@
+// OWNER: trust
+export interface ScreenPrivacy {}

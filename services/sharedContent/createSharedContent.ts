@@ -1,0 +1,6 @@
+// OWNER: editor
+import type { SharedContent } from './types';
+
+export function createSharedContent(): SharedContent {
+  return {};
+}

@@ -1,0 +1,6 @@
+// OWNER: sync
+import type { SyncTransport } from './types';
+
+export function createSyncTransport(): SyncTransport {
+  return {};
+}

@@ -1,0 +1,6 @@
+// OWNER: sync
+import type { TokenStore } from './types';
+
+export function createTokenStore(): TokenStore {
+  return {};
+}

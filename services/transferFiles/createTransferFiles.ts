@@ -1,0 +1,6 @@
+// OWNER: transfer
+import type { TransferFiles } from './types';
+
+export function createTransferFiles(): TransferFiles {
+  return {};
+}

@@ -1,0 +1,2 @@
+// OWNER: transfer
+export interface TransferFiles {}

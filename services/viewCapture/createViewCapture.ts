@@ -1,0 +1,6 @@
+// OWNER: resurface
+import type { ViewCapture } from './types';
+
+export function createViewCapture(): ViewCapture {
+  return {};
+}

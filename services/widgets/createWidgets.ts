@@ -1,0 +1,6 @@
+// OWNER: surfaces
+import type { Widgets } from './types';
+
+export function createWidgets(): Widgets {
+  return {};
+}

@@ -1,0 +1,2 @@
+// OWNER: surfaces
+export interface Widgets {}

@@ -1,0 +1,6 @@
+// OWNER: events
+import type { WorldEvents } from './types';
+
+export function createWorldEvents(): WorldEvents | null {
+  return null;
+}

@@ -1,0 +1,2 @@
+// OWNER: events
+export interface WorldEvents {}
