@@ -1,0 +1,4 @@
+// OWNER: trust
+import type { StartListening } from '../types';
+
+export function registerAppLockListeners(_startListening: StartListening): void {}

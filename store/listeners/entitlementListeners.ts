@@ -1,0 +1,4 @@
+// OWNER: premium
+import type { StartListening } from '../types';
+
+export function registerEntitlementListeners(_startListening: StartListening): void {}

@@ -1,0 +1,4 @@
+// OWNER: resurface
+import type { StartListening } from '../types';
+
+export function registerReminderListeners(_startListening: StartListening): void {}

@@ -1,0 +1,4 @@
+// OWNER: sync
+import type { StartListening } from '../types';
+
+export function registerSyncListeners(_startListening: StartListening): void {}

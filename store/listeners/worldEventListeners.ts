@@ -1,0 +1,4 @@
+// OWNER: events
+import type { StartListening } from '../types';
+
+export function registerWorldEventListeners(_startListening: StartListening): void {}

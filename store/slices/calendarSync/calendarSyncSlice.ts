@@ -1,0 +1,4 @@
+// OWNER: surfaces
+import { createSlice } from '@reduxjs/toolkit';
+
+export const calendarSyncSlice = createSlice({ name: 'calendarSync', initialState: {}, reducers: {} });

@@ -1,0 +1,4 @@
+// OWNER: sync
+import { createSlice } from '@reduxjs/toolkit';
+
+export const sessionSlice = createSlice({ name: 'session', initialState: {}, reducers: {} });

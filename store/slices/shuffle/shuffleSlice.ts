@@ -1,0 +1,4 @@
+// OWNER: resurface
+import { createSlice } from '@reduxjs/toolkit';
+
+export const shuffleSlice = createSlice({ name: 'shuffle', initialState: {}, reducers: {} });

@@ -1,0 +1,4 @@
+// OWNER: sync
+import { createSlice } from '@reduxjs/toolkit';
+
+export const syncSlice = createSlice({ name: 'sync', initialState: {}, reducers: {} });
