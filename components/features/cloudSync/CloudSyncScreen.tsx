@@ -1,0 +1,6 @@
+// OWNER: sync
+import type { ReactNode } from 'react';
+
+export function CloudSyncScreen(): ReactNode {
+  return null;
+}

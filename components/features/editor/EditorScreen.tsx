@@ -1,0 +1,6 @@
+// OWNER: editor
+import type { ReactNode } from 'react';
+
+export function EditorScreen(): ReactNode {
+  return null;
+}

@@ -1,0 +1,6 @@
+// OWNER: transfer
+import type { ReactNode } from 'react';
+
+export function ExportScreen(): ReactNode {
+  return null;
+}

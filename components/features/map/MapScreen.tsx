@@ -1,0 +1,6 @@
+// OWNER: places
+import type { ReactNode } from 'react';
+
+export function MapScreen(): ReactNode {
+  return null;
+}

@@ -1,0 +1,6 @@
+// OWNER: design
+import type { ReactNode } from 'react';
+
+export function MemoryDetailScreen(): ReactNode {
+  return null;
+}

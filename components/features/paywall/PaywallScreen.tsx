@@ -1,0 +1,6 @@
+// OWNER: premium
+import type { ReactNode } from 'react';
+
+export function PaywallScreen(): ReactNode {
+  return null;
+}

@@ -1,0 +1,6 @@
+// OWNER: songs
+import type { ReactNode } from 'react';
+
+export function PlaylistScreen(): ReactNode {
+  return null;
+}

@@ -1,0 +1,6 @@
+// OWNER: trust
+import type { ReactNode } from 'react';
+
+export function AppLockRow(): ReactNode {
+  return null;
+}

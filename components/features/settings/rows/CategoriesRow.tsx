@@ -1,0 +1,6 @@
+// OWNER: events
+import type { ReactNode } from 'react';
+
+export function CategoriesRow(): ReactNode {
+  return null;
+}

@@ -1,0 +1,6 @@
+// OWNER: trust
+import type { ReactNode } from 'react';
+
+export function EraseRow(): ReactNode {
+  return null;
+}

@@ -1,0 +1,6 @@
+// OWNER: transfer
+import type { ReactNode } from 'react';
+
+export function ImportRow(): ReactNode {
+  return null;
+}

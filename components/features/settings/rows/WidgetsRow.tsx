@@ -1,0 +1,6 @@
+// OWNER: surfaces
+import type { ReactNode } from 'react';
+
+export function WidgetsRow(): ReactNode {
+  return null;
+}

@@ -1,0 +1,6 @@
+// OWNER: wheel
+import type { ReactNode } from 'react';
+
+export function TodayScreen(): ReactNode {
+  return null;
+}
