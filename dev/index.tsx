@@ -1,0 +1,13 @@
+import { lazy } from 'react';
+import { Platform } from 'react-native';
+
+import { registerApplication } from '@/app/registerApplication';
+
+// Each root is imported on demand, because the phone's adapters cannot be evaluated in a browser.
+const DevelopmentRoot = lazy(async () =>
+  Platform.OS === 'web'
+    ? { default: await (await import('./browser/loadBrowserRoot')).loadBrowserRoot() }
+    : { default: await (await import('./phone/loadPhoneRoot')).loadPhoneRoot() },
+);
+
+registerApplication(<DevelopmentRoot />);

@@ -1,0 +1,49 @@
+import type { Category, Place, Song } from '@/types/journal';
+
+function buildCategory(name: string, colour: string): Category {
+  return { id: `sample-category-${name}`, name, colour, builtIn: false, enabled: true };
+}
+
+function buildSong(title: string, artist: string, favourite: boolean = true): Song {
+  const id = `sample-${title.toLowerCase().replaceAll(' ', '-')}`;
+  return { id, title, artist, artworkUrl: null, url: null, favourite };
+}
+
+function buildPlace(
+  name: string,
+  region: string,
+  lat: number,
+  lng: number,
+  favourite: boolean = true,
+): Place {
+  return { id: `sample-place-${name}`, name, region, lat, lng, favourite, source: 'custom' };
+}
+
+export const SAMPLE_CATEGORIES = {
+  family: buildCategory('Family', '#C4622D'),
+  travel: buildCategory('Travel', '#2F6F8F'),
+  friends: buildCategory('Friends', '#7B4B8A'),
+  home: buildCategory('Home', '#3F7345'),
+};
+
+export const SAMPLE_SONGS = {
+  thinAir: buildSong('Thin Air', 'Col Choir'),
+  paperLantern: buildSong('Paper Lantern', 'Odile Marsh'),
+  slowHarbour: buildSong('Slow Harbour', 'The Lanterns'),
+  smallHours: buildSong('Small Hours', 'Juniper Row'),
+  homeward: buildSong('Homeward', 'Ferris'),
+  saltAndApples: buildSong('Salt and Apples', 'Nell Okafor'),
+  northbound: buildSong('Northbound', 'The Night Ferries'),
+  kettleSong: buildSong('Kettle Song', 'Bram and the Allotments', false),
+};
+
+export const SAMPLE_PLACES = {
+  bristol: buildPlace('Bristol', 'United Kingdom', 51.455, -2.597),
+  hydra: buildPlace('Hydra', 'Greece', 37.35, 23.466),
+  chamonix: buildPlace('Chamonix', 'France', 45.924, 6.869),
+  lisbon: buildPlace('Lisbon', 'Portugal', 38.725, -9.15),
+  copenhagen: buildPlace('Copenhagen', 'Denmark', 55.676, 12.566),
+  stIves: buildPlace('St Ives', 'United Kingdom', 50.211, -5.48),
+  keswick: buildPlace('Keswick', 'United Kingdom', 54.601, -3.135),
+  merzouga: buildPlace('Merzouga', 'Morocco', 31.099, -4.012, false),
+};

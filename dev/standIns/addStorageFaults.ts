@@ -1,0 +1,20 @@
+import type { Database } from '@/services/database/types';
+
+import { getSwitch } from '../switches';
+import { simulateDelay } from './simulateDelay';
+
+/** Makes reads slow or failing, or transactions fail on a full disk, as the `storage` switch says. */
+export function addStorageFaults(database: Database): Database {
+  return {
+    ...database,
+    async getAllAsync(sql, parameters) {
+      if (getSwitch('storage') === 'slow') await simulateDelay();
+      if (getSwitch('storage') === 'failing') throw new Error('disk I/O error');
+      return database.getAllAsync(sql, parameters);
+    },
+    async runTransaction(task) {
+      if (getSwitch('storage') === 'full') throw new Error('database or disk is full');
+      return database.runTransaction(task);
+    },
+  };
+}

@@ -1,0 +1,6 @@
+// OWNER: places
+import type { Maps } from '@/services/maps/types';
+
+export function createMapsStandIn(): Maps {
+  return {};
+}

@@ -1,0 +1,6 @@
+// OWNER: sync
+import type { TokenStore } from '@/services/tokenStore/types';
+
+export function createTokenStoreStandIn(): TokenStore {
+  return {};
+}

@@ -1,0 +1,6 @@
+// OWNER: events
+import type { WorldEvents } from '@/services/worldEvents/types';
+
+export function createWorldEventsStandIn(): WorldEvents | null {
+  return {};
+}

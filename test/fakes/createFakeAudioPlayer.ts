@@ -1,0 +1,6 @@
+// OWNER: songs
+import type { AudioPlayer } from '@/services/audioPlayer/types';
+
+export function createFakeAudioPlayer(): AudioPlayer {
+  return {};
+}

@@ -1,0 +1,6 @@
+// OWNER: resurface
+import type { Notifications } from '@/services/notifications/types';
+
+export function createFakeNotifications(): Notifications {
+  return {};
+}

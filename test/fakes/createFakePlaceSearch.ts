@@ -1,0 +1,6 @@
+// OWNER: places
+import type { PlaceSearch } from '@/services/placeSearch/types';
+
+export function createFakePlaceSearch(): PlaceSearch {
+  return {};
+}

@@ -1,0 +1,6 @@
+// OWNER: sync
+import type { SyncTransport } from '@/services/syncTransport/types';
+
+export function createFakeSyncTransport(): SyncTransport {
+  return {};
+}

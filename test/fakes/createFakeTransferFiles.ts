@@ -1,0 +1,6 @@
+// OWNER: transfer
+import type { TransferFiles } from '@/services/transferFiles/types';
+
+export function createFakeTransferFiles(): TransferFiles {
+  return {};
+}

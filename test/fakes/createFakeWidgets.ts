@@ -1,0 +1,6 @@
+// OWNER: surfaces
+import type { Widgets } from '@/services/widgets/types';
+
+export function createFakeWidgets(): Widgets {
+  return {};
+}

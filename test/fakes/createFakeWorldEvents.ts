@@ -1,0 +1,6 @@
+// OWNER: events
+import type { WorldEvents } from '@/services/worldEvents/types';
+
+export function createFakeWorldEvents(): WorldEvents {
+  return {};
+}
