@@ -29,7 +29,13 @@ test('black on white has the maximum contrast ratio', () => {
 describe.each(Object.entries(colorsByScheme))('the %s scheme', (_, colors) => {
   test('text tones are readable on every paper surface', () => {
     const textColors = [colors.textPrimary, colors.textSecondary, colors.accent, colors.success];
-    const backgrounds = [colors.background, colors.backgroundShade, colors.surface, colors.surfaceInset, colors.accentSurface];
+    const backgrounds = [
+      colors.background,
+      colors.backgroundShade,
+      colors.surface,
+      colors.surfaceInset,
+      colors.accentSurface,
+    ];
 
     expect(findLowContrastPairs(textColors, backgrounds)).toEqual([]);
   });
@@ -40,7 +46,11 @@ describe.each(Object.entries(colorsByScheme))('the %s scheme', (_, colors) => {
 });
 
 test.each([
-  ['enamel', [materialColors.textInverse, materialColors.textInverseSecondary, materialColors.highlight], [...gradients.surfaceInverse, ...gradients.tabBar]],
+  [
+    'enamel',
+    [materialColors.textInverse, materialColors.textInverseSecondary, materialColors.highlight],
+    [...gradients.surfaceInverse, ...gradients.tabBar],
+  ],
   ['brass', [materialColors.textOnBrass], gradients.primaryButton],
   ['lacquer', [materialColors.textInverse], [...gradients.destructiveButton, materialColors.lacquer]],
   ['a print', [materialColors.textOnPrint], [materialColors.print]],

@@ -3,13 +3,34 @@ import sharp from 'sharp';
 
 const CANVAS_SIZE = 1024;
 const MONTH_COLORS = [
-  '#6F95B8', '#7FB0B5', '#8FBF9A', '#B5C875', '#E2C653', '#EFAE3F',
-  '#EA8F35', '#D96F36', '#BD5540', '#96525F', '#746593', '#6B7FAE',
+  '#6F95B8',
+  '#7FB0B5',
+  '#8FBF9A',
+  '#B5C875',
+  '#E2C653',
+  '#EFAE3F',
+  '#EA8F35',
+  '#D96F36',
+  '#BD5540',
+  '#96525F',
+  '#746593',
+  '#6B7FAE',
 ];
 /** `[angle in degrees, ring radius]`: a birthday's spoke under the pointer and a few clusters. */
 const MEMORY_DOTS = [
-  [0, 128], [0, 176], [0, 224], [52, 224], [66, 176], [70, 224], [124, 128], [150, 224],
-  [196, 176], [204, 224], [262, 128], [284, 224], [312, 176],
+  [0, 128],
+  [0, 176],
+  [0, 224],
+  [52, 224],
+  [66, 176],
+  [70, 224],
+  [124, 128],
+  [150, 224],
+  [196, 176],
+  [204, 224],
+  [262, 128],
+  [284, 224],
+  [312, 176],
 ] as const;
 
 const DEFINITIONS = `<defs>
@@ -27,7 +48,8 @@ const DEFINITIONS = `<defs>
 function drawTicks(count: number, innerRadius: number, outerRadius: number, attributes: string): string {
   return Array.from(
     { length: count },
-    (_, index) => `<path d="M0 ${-innerRadius}V${-outerRadius}" transform="rotate(${(index * 360) / count})" ${attributes}/>`,
+    (_, index) =>
+      `<path d="M0 ${-innerRadius}V${-outerRadius}" transform="rotate(${(index * 360) / count})" ${attributes}/>`,
   ).join('');
 }
 
@@ -48,7 +70,9 @@ function drawMemoryDots(): string {
 
 /** The dial, centred on the origin, with a radius of 400. */
 function drawDial(): string {
-  const rings = [128, 176, 224].map((radius) => `<circle r="${radius}" fill="none" stroke="#BFD0C4" stroke-opacity=".22" stroke-width="3"/>`);
+  const rings = [128, 176, 224].map(
+    (radius) => `<circle r="${radius}" fill="none" stroke="#BFD0C4" stroke-opacity=".22" stroke-width="3"/>`,
+  );
   return `
     <circle r="400" fill="url(#brass)" filter="url(#shadow)"/>
     ${drawTicks(96, 380, 397, 'stroke="#5E4412" stroke-opacity=".45" stroke-width="4"')}

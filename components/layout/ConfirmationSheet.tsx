@@ -6,7 +6,10 @@ import { Text } from '@/components/ui/Text';
 
 import { Sheet, type SheetProps } from './Sheet';
 
-interface ConfirmationSheetProps extends Pick<SheetProps, 'isVisible' | 'onClose' | 'onDismissed' | 'title' | 'children'> {
+interface ConfirmationSheetProps extends Pick<
+  SheetProps,
+  'isVisible' | 'onClose' | 'onDismissed' | 'title' | 'children'
+> {
   message: string;
   confirmLabel: string;
   cancelLabel?: string;
@@ -29,7 +32,12 @@ export function ConfirmationSheet({
   const { t } = useTranslation('ui');
   const footer = (
     <>
-      <Button variant={isDestructive ? 'destructive' : 'primary'} label={confirmLabel} isLoading={isLoading} onPress={onConfirm} />
+      <Button
+        variant={isDestructive ? 'destructive' : 'primary'}
+        label={confirmLabel}
+        isLoading={isLoading}
+        onPress={onConfirm}
+      />
       <Button variant="secondary" label={cancelLabel ?? t('cancel')} onPress={sheetProps.onClose} />
     </>
   );

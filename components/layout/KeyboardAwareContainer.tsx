@@ -6,5 +6,7 @@ const CARET_CLEARANCE = 56;
 
 /** A scroll view that keeps the focused input's caret above the keyboard. */
 export function KeyboardAwareContainer(props: ComponentProps<typeof KeyboardAwareScrollView>): ReactNode {
-  return <KeyboardAwareScrollView bottomOffset={CARET_CLEARANCE} keyboardShouldPersistTaps="handled" {...props} />;
+  return (
+    <KeyboardAwareScrollView bottomOffset={CARET_CLEARANCE} keyboardShouldPersistTaps="handled" {...props} />
+  );
 }

@@ -7,7 +7,8 @@ import { Screen } from './Screen';
 import { type HeaderProps, LargeTitle } from './ScreenHeader';
 import { useCollapsingHeader } from './useCollapsingHeader';
 
-interface ListScreenProps<Item> extends HeaderProps, Omit<FlatListProps<Item>, 'ListHeaderComponent' | 'onScroll'> {
+interface ListScreenProps<Item>
+  extends HeaderProps, Omit<FlatListProps<Item>, 'ListHeaderComponent' | 'onScroll'> {
   /** Scrolls with the list, under the title. */
   header?: ReactNode;
   /** Rendered over the list: floating buttons and sheets. */

@@ -49,7 +49,14 @@ interface HeaderBarProps extends Omit<HeaderProps, 'subtitle'> {
 }
 
 /** The bar pinned to the top of a scrolling screen. */
-export function HeaderBar({ title, onBack, backIcon = 'back', actions, isOpaque, isTitleVisible }: HeaderBarProps): ReactNode {
+export function HeaderBar({
+  title,
+  onBack,
+  backIcon = 'back',
+  actions,
+  isOpaque,
+  isTitleVisible,
+}: HeaderBarProps): ReactNode {
   const { t } = useTranslation('ui');
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -61,7 +68,9 @@ export function HeaderBar({ title, onBack, backIcon = 'back', actions, isOpaque,
       <Animated.View style={[styles.background, backgroundStyle]}>
         <Grain />
       </Animated.View>
-      {onBack && <IconButton icon={backIcon === 'back' ? 'chevron-left' : 'x'} label={t(backIcon)} onPress={onBack} />}
+      {onBack && (
+        <IconButton icon={backIcon === 'back' ? 'chevron-left' : 'x'} label={t(backIcon)} onPress={onBack} />
+      )}
       <View aria-hidden style={styles.title}>
         {isTitleVisible && (
           <Text variant="cardTitle" numberOfLines={1} maxFontSizeMultiplier={1.4}>
@@ -87,7 +96,13 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     paddingHorizontal: spacing.screen,
     pointerEvents: 'box-none',
   },
-  background: { position: 'absolute', inset: 0, backgroundColor: colors.background, boxShadow: shadows.print, pointerEvents: 'none' },
+  background: {
+    position: 'absolute',
+    inset: 0,
+    backgroundColor: colors.background,
+    boxShadow: shadows.print,
+    pointerEvents: 'none',
+  },
   title: { flex: 1, pointerEvents: 'none' },
   actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 }));

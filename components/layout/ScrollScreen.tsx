@@ -19,7 +19,14 @@ interface ScrollScreenProps extends HeaderProps {
 }
 
 /** A scrolling screen with a collapsing large title. Children are padded and spaced 20 points apart. */
-export function ScrollScreen({ hasTextInput = false, footer, contentStyle, testID, children, ...headerProps }: ScrollScreenProps): ReactNode {
+export function ScrollScreen({
+  hasTextInput = false,
+  footer,
+  contentStyle,
+  testID,
+  children,
+  ...headerProps
+}: ScrollScreenProps): ReactNode {
   const header = useCollapsingHeader(headerProps);
   const Container = hasTextInput ? KeyboardAwareContainer : ScrollView;
   return (
@@ -27,7 +34,12 @@ export function ScrollScreen({ hasTextInput = false, footer, contentStyle, testI
       {header.headerBar}
       <Container
         {...header.scrollProps}
-        contentContainerStyle={[header.contentStyle, styles.content, Boolean(footer) && styles.aboveFooter, contentStyle]}
+        contentContainerStyle={[
+          header.contentStyle,
+          styles.content,
+          Boolean(footer) && styles.aboveFooter,
+          contentStyle,
+        ]}
       >
         <LargeTitle title={headerProps.title} subtitle={headerProps.subtitle} />
         {children}

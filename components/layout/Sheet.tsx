@@ -54,7 +54,14 @@ export function Sheet(props: SheetProps): ReactNode {
     >
       <GestureHandlerRootView style={styles.fill}>
         <BlurView intensity={18} tint={colorScheme} style={StyleSheet.absoluteFill} />
-        <Pressable aria-hidden accessible={false} tabIndex={-1} testID="sheet-backdrop" onPress={onClose} style={styles.backdrop} />
+        <Pressable
+          aria-hidden
+          accessible={false}
+          tabIndex={-1}
+          testID="sheet-backdrop"
+          onPress={onClose}
+          style={styles.backdrop}
+        />
         <KeyboardAvoidingView behavior="padding" style={styles.keyboardContainer}>
           <View style={[styles.panelContainer, { paddingTop: insets.top + spacing.md }]}>
             <SheetPanel {...props} />
@@ -77,7 +84,15 @@ function useDismissCallback(isVisible: boolean, onDismissed: (() => void) | unde
   }, [isVisible]);
 }
 
-function SheetPanel({ isVisible, onClose, title, subtitle, isFullHeight = false, footer, children }: SheetProps): ReactNode {
+function SheetPanel({
+  isVisible,
+  onClose,
+  title,
+  subtitle,
+  isFullHeight = false,
+  footer,
+  children,
+}: SheetProps): ReactNode {
   const { t } = useTranslation('ui');
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -96,13 +111,19 @@ function SheetPanel({ isVisible, onClose, title, subtitle, isFullHeight = false,
     .onEnd((event) => {
       // The panel springs back unless the owner responds to `onClose` by hiding the sheet.
       offset.set(withSpring(0, motion.sheetSpring));
-      if (event.translationY > CLOSE_DRAG_DISTANCE || event.velocityY > CLOSE_DRAG_VELOCITY) scheduleOnRN(onClose);
+      if (event.translationY > CLOSE_DRAG_DISTANCE || event.velocityY > CLOSE_DRAG_VELOCITY)
+        scheduleOnRN(onClose);
     });
 
   return (
     <Animated.View
       onAccessibilityEscape={onClose}
-      style={[styles.panel, isFullHeight && styles.fill, { paddingBottom: Math.max(insets.bottom, spacing.md) }, offsetStyle]}
+      style={[
+        styles.panel,
+        isFullHeight && styles.fill,
+        { paddingBottom: Math.max(insets.bottom, spacing.md) },
+        offsetStyle,
+      ]}
     >
       <Grain />
       <GestureDetector gesture={dragGesture}>
@@ -126,7 +147,11 @@ function SheetPanel({ isVisible, onClose, title, subtitle, isFullHeight = false,
       {isFullHeight ? (
         <View style={[styles.fill, styles.content]}>{children}</View>
       ) : (
-        <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
           {children}
         </ScrollView>
       )}
@@ -152,9 +177,20 @@ const useStyles = createThemedStyles(({ colors, radii }) => ({
     backgroundColor: colors.background,
   },
   header: { gap: spacing.sm, paddingVertical: spacing.sm, paddingHorizontal: spacing.screen },
-  handle: { alignSelf: 'center', width: 36, height: 5, borderRadius: 3, backgroundColor: colors.borderStrong },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 5,
+    borderRadius: 3,
+    backgroundColor: colors.borderStrong,
+  },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   titles: { flex: 1 },
-  content: { gap: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.lg, paddingHorizontal: spacing.screen },
+  content: {
+    gap: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.lg,
+    paddingHorizontal: spacing.screen,
+  },
   footer: { gap: spacing.md, paddingVertical: spacing.sm, paddingHorizontal: spacing.screen },
 }));

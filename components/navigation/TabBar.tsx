@@ -38,7 +38,11 @@ export function TabBar({ state, descriptors, navigation, onAddPress }: TabBarPro
 
   return (
     <View style={[styles.container, { paddingBottom: floatingOffset }]}>
-      <LinearGradient colors={[`${colors.backgroundShade}00`, colors.backgroundShade]} locations={[0, 0.7]} style={styles.fade} />
+      <LinearGradient
+        colors={[`${colors.backgroundShade}00`, colors.backgroundShade]}
+        locations={[0, 0.7]}
+        style={styles.fade}
+      />
       <View role="tablist" style={styles.capsule}>
         <GlossyFill gradient="tabBar" borderRadius={sizes.tabBar / 2} />
         {state.routes.map((route, index) => {
@@ -57,7 +61,13 @@ export function TabBar({ state, descriptors, navigation, onAddPress }: TabBarPro
               style={[styles.tab, isFocused && styles.focusedTab]}
             >
               <Icon name={iconByRouteName[route.name] ?? 'circle'} tone={tone} />
-              <Text variant="tabLabel" tone={tone} numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.15}>
+              <Text
+                variant="tabLabel"
+                tone={tone}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                maxFontSizeMultiplier={1.15}
+              >
                 {label}
               </Text>
             </TactilePressable>
@@ -81,7 +91,14 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     paddingHorizontal: spacing.md,
     pointerEvents: 'box-none',
   },
-  fade: { position: 'absolute', left: 0, right: 0, bottom: 0, height: sizes.tabBarFade, pointerEvents: 'none' },
+  fade: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    height: sizes.tabBarFade,
+    pointerEvents: 'none',
+  },
   capsule: {
     flex: 1,
     height: sizes.tabBar,

@@ -13,5 +13,7 @@ interface CategoryLabelProps {
 export function CategoryLabel({ category }: CategoryLabelProps): ReactNode {
   const getCategoryName = useCategoryName();
   const getCategoryColor = useCategoryColor();
-  return <IconLabel leading={<ColorDot color={getCategoryColor(category)} />} label={getCategoryName(category)} />;
+  return (
+    <IconLabel leading={<ColorDot color={getCategoryColor(category)} />} label={getCategoryName(category)} />
+  );
 }

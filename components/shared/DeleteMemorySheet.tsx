@@ -14,14 +14,22 @@ interface DeleteMemorySheetProps {
 }
 
 /** Confirms, deletes the memory, and offers Undo in a toast that outlives the screen. */
-export function DeleteMemorySheet({ memoryId, isVisible, onClose, onDeleted }: DeleteMemorySheetProps): ReactNode {
+export function DeleteMemorySheet({
+  memoryId,
+  isVisible,
+  onClose,
+  onDeleted,
+}: DeleteMemorySheetProps): ReactNode {
   const { t } = useTranslation('memory');
   const [deleteMemory, { isLoading }] = useDeleteMemoryMutation();
   const [restoreMemory] = useRestoreMemoryMutation();
 
   async function undoDeletion(): Promise<void> {
     const { data: outcome } = await restoreMemory(memoryId);
-    showToast({ message: t(`restore.${outcome ?? 'failed'}`), tone: outcome === 'restored' ? 'success' : 'error' });
+    showToast({
+      message: t(`restore.${outcome ?? 'failed'}`),
+      tone: outcome === 'restored' ? 'success' : 'error',
+    });
   }
 
   async function confirmDeletion(): Promise<void> {
@@ -31,7 +39,10 @@ export function DeleteMemorySheet({ memoryId, isVisible, onClose, onDeleted }: D
       showToast({ message: t('delete.failed'), tone: 'error' });
       return;
     }
-    showToast({ message: t('delete.done'), action: { label: t('undo'), onPress: () => void undoDeletion() } });
+    showToast({
+      message: t('delete.done'),
+      action: { label: t('undo'), onPress: () => void undoDeletion() },
+    });
     onDeleted();
   }
 

@@ -36,7 +36,9 @@ export function MemoryCard({ memory, onPress, style }: MemoryCardProps): ReactNo
     <Card testID={`memory-card-${memory.id}`} onPress={onPress} style={[styles.card, style]}>
       <PhotoStack photos={photos} />
       {headerSong && <SongHeader title={getMemoryTitle(memory)} song={headerSong} />}
-      {!headerSong && hasTitle && <Text variant={isEvent ? 'note' : 'cardTitle'}>{getMemoryTitle(memory)}</Text>}
+      {!headerSong && hasTitle && (
+        <Text variant={isEvent ? 'note' : 'cardTitle'}>{getMemoryTitle(memory)}</Text>
+      )}
       {hasExcerpt && (
         <Text variant="cardNote" numberOfLines={hasTitle ? 3 : 5} style={headerSong && styles.spaced}>
           {excerpt}
@@ -74,6 +76,11 @@ const styles = StyleSheet.create({
   card: { gap: 3 },
   spaced: { marginTop: 5 },
   labels: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.xs },
-  songHeader: { flexDirection: 'row', alignItems: 'center', gap: spacing.iconGap, marginVertical: -spacing.xs },
+  songHeader: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.iconGap,
+    marginVertical: -spacing.xs,
+  },
   songTexts: { flex: 1 },
 });

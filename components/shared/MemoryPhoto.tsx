@@ -18,7 +18,13 @@ interface MemoryPhotoProps {
 }
 
 /** Fills its parent. Shows a placeholder while the photo's file is missing or unreadable. */
-export function MemoryPhoto({ photoId, contentFit = 'cover', isFullResolution = false, onDisplay, style }: MemoryPhotoProps): ReactNode {
+export function MemoryPhoto({
+  photoId,
+  contentFit = 'cover',
+  isFullResolution = false,
+  onDisplay,
+  style,
+}: MemoryPhotoProps): ReactNode {
   const { motion } = useTheme();
   const uri = usePhotoUri(photoId);
   const [failedUri, setFailedUri] = useState<string | null>(null);

@@ -30,7 +30,15 @@ interface MemoryRowProps {
 }
 
 /** A compact memory for lists. It has no background or horizontal padding of its own. */
-export function MemoryRow({ memory, onPress, title, subtitle, trailing, children, style }: MemoryRowProps): ReactNode {
+export function MemoryRow({
+  memory,
+  onPress,
+  title,
+  subtitle,
+  trailing,
+  children,
+  style,
+}: MemoryRowProps): ReactNode {
   const styles = useStyles();
   const getMemoryTitle = useMemoryTitle();
   const { formatDate } = useDateFormatter();

@@ -20,7 +20,14 @@ export function NoteText({ note }: { note: string }): ReactNode {
     <Text variant="note" selectable>
       {splitNoteIntoSegments(note).map(({ text, isLink }, index) =>
         isLink ? (
-          <Text key={index} role="link" variant="note" tone="accent" onPress={() => openLink(text)} style={styles.link}>
+          <Text
+            key={index}
+            role="link"
+            variant="note"
+            tone="accent"
+            onPress={() => openLink(text)}
+            style={styles.link}
+          >
             {text}
           </Text>
         ) : (

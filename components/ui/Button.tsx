@@ -55,7 +55,13 @@ export function Button({
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       feedback={variant === 'text' ? 'dim' : 'sink'}
-      style={[styles.button, isSmall && styles.compact, styles[variant], isDisabled && styles.disabled, style]}
+      style={[
+        styles.button,
+        isSmall && styles.compact,
+        styles[variant],
+        isDisabled && styles.disabled,
+        style,
+      ]}
     >
       {variant === 'primary' && <GlossyFill gradient="primaryButton" borderRadius={radii.button} />}
       {variant === 'destructive' && <GlossyFill gradient="destructiveButton" borderRadius={radii.button} />}
@@ -82,7 +88,12 @@ const useStyles = createThemedStyles(({ colors, radii, shadows, sizes, spacing }
   },
   compact: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.screen },
   primary: { backgroundColor: colors.brass, boxShadow: shadows.raised },
-  secondary: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border, boxShadow: shadows.control },
+  secondary: {
+    backgroundColor: colors.surface,
+    borderWidth: 1,
+    borderColor: colors.border,
+    boxShadow: shadows.control,
+  },
   destructive: { backgroundColor: colors.lacquer, boxShadow: shadows.raised },
   text: { paddingHorizontal: spacing.sm },
   disabled: { opacity: 0.5 },

@@ -43,14 +43,26 @@ export function EmptyState({
         {message}
       </Text>
       {actionLabel && onAction ? (
-        <Button label={actionLabel} icon={actionIcon} onPress={onAction} isCompact={isCompact} style={styles.action} />
+        <Button
+          label={actionLabel}
+          icon={actionIcon}
+          onPress={onAction}
+          isCompact={isCompact}
+          style={styles.action}
+        />
       ) : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm, padding: spacing.screen },
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    padding: spacing.screen,
+  },
   compact: { padding: spacing.sm },
   message: { maxWidth: 320 },
   action: { marginTop: spacing.lg, minWidth: 180 },

@@ -30,16 +30,38 @@ export function LoadingState({ message, style }: LoadingStateProps): ReactNode {
   const rotationStyle = useAnimatedStyle(() => ({ transform: [{ rotate: `${rotation.get()}deg` }] }));
 
   useEffect(() => {
-    rotation.set(withRepeat(withTiming(360, { duration: REVOLUTION_DURATION_MS, easing: Easing.linear }), -1));
+    rotation.set(
+      withRepeat(withTiming(360, { duration: REVOLUTION_DURATION_MS, easing: Easing.linear }), -1),
+    );
     return () => cancelAnimation(rotation);
   }, [rotation]);
 
   return (
-    <View accessible role="progressbar" aria-label={message ?? t('loading')} style={[styles.container, style]}>
+    <View
+      accessible
+      role="progressbar"
+      aria-label={message ?? t('loading')}
+      style={[styles.container, style]}
+    >
       <Animated.View style={rotationStyle}>
         <Svg width={44} height={44} viewBox="0 0 44 44">
-          <Circle cx={22} cy={22} r={20} fill={materialColors.print} stroke={materialColors.brass} strokeWidth={3} />
-          <Circle cx={22} cy={22} r={16} fill="none" stroke={materialColors.brassDark} strokeWidth={3} strokeDasharray="1 3.19" />
+          <Circle
+            cx={22}
+            cy={22}
+            r={20}
+            fill={materialColors.print}
+            stroke={materialColors.brass}
+            strokeWidth={3}
+          />
+          <Circle
+            cx={22}
+            cy={22}
+            r={16}
+            fill="none"
+            stroke={materialColors.brassDark}
+            strokeWidth={3}
+            strokeDasharray="1 3.19"
+          />
           <Circle cx={22} cy={22} r={13} fill={materialColors.enamel} />
           <Circle cx={22} cy={22} r={4} fill={materialColors.brass} />
           <Circle cx={22} cy={13.5} r={2} fill={materialColors.highlight} />
@@ -55,5 +77,11 @@ export function LoadingState({ message, style }: LoadingStateProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.md, padding: spacing.section },
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.md,
+    padding: spacing.section,
+  },
 });

@@ -23,7 +23,11 @@ export function Grain({ borderRadius }: FillProps): ReactNode {
 export function PaperBackground(): ReactNode {
   const { colors } = useTheme();
   return (
-    <LinearGradient colors={[colors.background, colors.backgroundShade]} locations={[0.3, 1]} style={styles.fill}>
+    <LinearGradient
+      colors={[colors.background, colors.backgroundShade]}
+      locations={[0.3, 1]}
+      style={styles.fill}
+    >
       <Grain />
     </LinearGradient>
   );

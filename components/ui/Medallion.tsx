@@ -24,5 +24,10 @@ export function Medallion({ icon, size = 44, style }: MedallionProps): ReactNode
 }
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
-  disc: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.brass, boxShadow: shadows.print },
+  disc: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.brass,
+    boxShadow: shadows.print,
+  },
 }));

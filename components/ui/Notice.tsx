@@ -21,7 +21,16 @@ interface NoticeProps {
 }
 
 /** An inline message with an optional action. */
-export function Notice({ message, title, tone = 'info', icon, actionLabel, onAction, onDismiss, style }: NoticeProps): ReactNode {
+export function Notice({
+  message,
+  title,
+  tone = 'info',
+  icon,
+  actionLabel,
+  onAction,
+  onDismiss,
+  style,
+}: NoticeProps): ReactNode {
   const { t } = useTranslation('ui');
   const styles = useStyles();
   const isError = tone === 'error';
@@ -40,7 +49,14 @@ export function Notice({ message, title, tone = 'info', icon, actionLabel, onAct
         ) : null}
       </View>
       {onDismiss && (
-        <IconButton icon="x" label={t('dismiss')} variant="plain" tone="secondary" onPress={onDismiss} style={styles.dismiss} />
+        <IconButton
+          icon="x"
+          label={t('dismiss')}
+          variant="plain"
+          tone="secondary"
+          onPress={onDismiss}
+          style={styles.dismiss}
+        />
       )}
     </View>
   );

@@ -36,6 +36,11 @@ export function ProgressBar({ progress, label, style }: ProgressBarProps): React
 }
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
-  track: { alignSelf: 'stretch', borderRadius: BAR_HEIGHT / 2, backgroundColor: colors.surfaceInset, boxShadow: shadows.inset },
+  track: {
+    alignSelf: 'stretch',
+    borderRadius: BAR_HEIGHT / 2,
+    backgroundColor: colors.surfaceInset,
+    boxShadow: shadows.inset,
+  },
   bar: { height: BAR_HEIGHT },
 }));

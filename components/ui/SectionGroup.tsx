@@ -16,7 +16,13 @@ interface SectionGroupProps {
   children: ReactNode;
 }
 
-export function SectionGroup({ title, footer, variant = 'paper', style, children }: SectionGroupProps): ReactNode {
+export function SectionGroup({
+  title,
+  footer,
+  variant = 'paper',
+  style,
+  children,
+}: SectionGroupProps): ReactNode {
   const rows = Children.toArray(children).filter(isValidElement);
   return (
     <View style={[styles.section, style]}>

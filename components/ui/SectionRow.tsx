@@ -52,7 +52,7 @@ export function SectionRow(props: SectionRowProps): ReactNode {
           feedback="dim"
           role={isSwitch ? 'switch' : pressRole}
           aria-label={title}
-          accessibilityValue={details ? { text: details } : undefined}
+          accessibilityHint={details}
           aria-checked={switchValue ?? isSelected}
           aria-busy={props.isLoading}
           disabled={props.isDisabled}

@@ -14,7 +14,13 @@ interface TextProps extends NativeTextProps {
   align?: 'left' | 'center' | 'right';
 }
 
-export function Text({ variant = 'body', tone = 'primary', align, style, ...textProps }: TextProps): ReactNode {
+export function Text({
+  variant = 'body',
+  tone = 'primary',
+  align,
+  style,
+  ...textProps
+}: TextProps): ReactNode {
   const color = useToneColor(tone);
   return (
     <NativeText

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { AccessibilityInfo, Platform, View } from 'react-native';
-import { FullWindowOverlay } from 'react-native-screens';
+import { AccessibilityInfo, View } from 'react-native';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
 import { radii, sizes, spacing } from '@/constants/theme';
@@ -24,11 +23,19 @@ interface ToastOptions {
   action?: { label: string; onPress: () => void };
 }
 
-const iconByTone: Record<ToastTone, IconName> = { info: 'info', success: 'check-circle', error: 'alert-circle' };
+const iconByTone: Record<ToastTone, IconName> = {
+  info: 'info',
+  success: 'check-circle',
+  error: 'alert-circle',
+};
 
 export function showToast(options: ToastOptions): void {
   const isLong = options.action !== undefined || options.tone === 'error';
-  Toast.show({ type: 'message', props: options, visibilityTime: isLong ? LONG_DURATION_MS : SHORT_DURATION_MS });
+  Toast.show({
+    type: 'message',
+    props: options,
+    visibilityTime: isLong ? LONG_DURATION_MS : SHORT_DURATION_MS,
+  });
   AccessibilityInfo.announceForAccessibility(options.message);
 }
 
@@ -59,7 +66,8 @@ function ToastMessage({ message, tone = 'info', action }: ToastOptions): ReactNo
 
 const toastConfig: ToastConfig = {
   // A hidden toast renders nothing, so screen readers cannot reach its action.
-  message: ({ isVisible, props }: ToastConfigParams<ToastOptions>) => isVisible && <ToastMessage {...props} />,
+  message: ({ isVisible, props }: ToastConfigParams<ToastOptions>) =>
+    isVisible && <ToastMessage {...props} />,
 };
 
 /** Mount once, after the navigator. */
@@ -68,13 +76,7 @@ export function ToastHost(): ReactNode {
   const isContentHidden = useIsContentHidden();
   if (isContentHidden) return null;
 
-  const toast = <Toast config={toastConfig} type="message" position="bottom" bottomOffset={bottomOffset} />;
-  // iOS presents modal screens above the root view, where they would cover the toast.
-  return Platform.OS === 'ios' ? (
-    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>{toast}</FullWindowOverlay>
-  ) : (
-    toast
-  );
+  return <Toast config={toastConfig} type="message" position="bottom" bottomOffset={bottomOffset} />;
 }
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({

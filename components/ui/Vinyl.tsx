@@ -28,7 +28,12 @@ interface VinylProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Vinyl({ size = 44, labelColor = '#DDA43F', isSpinning = false, style }: VinylProps): ReactNode {
+export function Vinyl({
+  size = 44,
+  labelColor = '#DDA43F',
+  isSpinning = false,
+  style,
+}: VinylProps): ReactNode {
   const { colors, shadows } = useTheme();
   const rotation = useSharedValue(0);
   const rotationStyle = useAnimatedStyle(() => ({ transform: [{ rotate: `${rotation.get()}deg` }] }));
@@ -41,12 +46,24 @@ export function Vinyl({ size = 44, labelColor = '#DDA43F', isSpinning = false, s
   }, [isSpinning, rotation]);
 
   return (
-    <View aria-hidden style={[{ width: size, height: size, borderRadius: size / 2, boxShadow: shadows.print }, style]}>
+    <View
+      aria-hidden
+      style={[{ width: size, height: size, borderRadius: size / 2, boxShadow: shadows.print }, style]}
+    >
       <Animated.View style={[StyleSheet.absoluteFill, rotationStyle]}>
         <Svg width={size} height={size} viewBox="0 0 100 100">
           <Circle cx={50} cy={50} r={50} fill={colors.vinyl} />
           {GROOVE_RADII.map((radius) => (
-            <Circle key={radius} cx={50} cy={50} r={radius} fill="none" stroke={colors.print} strokeOpacity={0.07} strokeWidth={0.7} />
+            <Circle
+              key={radius}
+              cx={50}
+              cy={50}
+              r={radius}
+              fill="none"
+              stroke={colors.print}
+              strokeOpacity={0.07}
+              strokeWidth={0.7}
+            />
           ))}
           {SHEEN_PATHS.map((path) => (
             <Path key={path} d={path} fill={colors.print} fillOpacity={0.07} />

@@ -45,7 +45,15 @@ export function Illustration({ name, width = 210 }: IllustrationProps): ReactNod
     <View aria-hidden>
       <Svg width={width} height={width * 0.8} viewBox="0 0 200 160">
         <Circle cx={100} cy={80} r={66} fill={colors.border} fillOpacity={0.6} />
-        <Circle cx={100} cy={80} r={73} fill="none" stroke={colors.borderStrong} strokeWidth={4} strokeDasharray="0.8 6.845" />
+        <Circle
+          cx={100}
+          cy={80}
+          r={73}
+          fill="none"
+          stroke={colors.borderStrong}
+          strokeWidth={4}
+          strokeDasharray="0.8 6.845"
+        />
         <Ellipse cx={100} cy={136} rx={58} ry={5} fill={palette.vinyl} fillOpacity={0.14} />
         <G fill="none" stroke={palette.ink} strokeWidth={1.5} strokeLinecap="round" strokeLinejoin="round">
           <Scene />

@@ -40,7 +40,11 @@ export function MapScene(): ReactNode {
   return (
     <>
       <Path d="M32 62l45-10 46 12 45-10v70l-45 10-46-12-45 10z" fill={palette.sea} />
-      <Path d="M32 84q16-16 30-6t26-4 22 8-8 20-30 2-40 12zM130 108q6-18 20-14t18-6v36l-36 8q-6-12-2-24z" fill={palette.parchment} strokeOpacity={0.5} />
+      <Path
+        d="M32 84q16-16 30-6t26-4 22 8-8 20-30 2-40 12zM130 108q6-18 20-14t18-6v36l-36 8q-6-12-2-24z"
+        fill={palette.parchment}
+        strokeOpacity={0.5}
+      />
       <Path d="M77 52l46 12v70l-46-12z" fill={palette.ink} fillOpacity={0.1} />
       <Path d="M50 100q18-18 34-6t34-4" stroke={palette.lacquer} strokeWidth={2} strokeDasharray="1 5" />
       <Path d="M120 90Q98 60 98 44a22 22 0 0 1 44 0q0 16-22 46z" fill={palette.lacquer} />
@@ -56,7 +60,15 @@ export function PlaylistScene(): ReactNode {
     <>
       <Circle cx={124} cy={90} r={42} fill={palette.vinyl} />
       {[22, 29, 36].map((radius) => (
-        <Circle key={radius} cx={124} cy={90} r={radius} stroke={palette.paper} strokeOpacity={0.18} strokeWidth={1} />
+        <Circle
+          key={radius}
+          cx={124}
+          cy={90}
+          r={radius}
+          stroke={palette.paper}
+          strokeOpacity={0.18}
+          strokeWidth={1}
+        />
       ))}
       <Circle cx={124} cy={90} r={14} fill={palette.lacquer} />
       <Circle cx={124} cy={90} r={2.5} fill={palette.paper} stroke="none" />
@@ -84,7 +96,15 @@ export function SearchScene(): ReactNode {
         <Path d="M58 50h30" stroke={palette.lacquer} strokeWidth={3} />
         <Path d="M58 66h52M58 78h52M58 90h44M58 102h50M58 114h26" strokeOpacity={0.35} />
       </G>
-      <Rect x={140} y={96} width={13} height={42} rx={6} fill={palette.enamel} transform="rotate(-42 146 117)" />
+      <Rect
+        x={140}
+        y={96}
+        width={13}
+        height={42}
+        rx={6}
+        fill={palette.enamel}
+        transform="rotate(-42 146 117)"
+      />
       <Circle cx={116} cy={82} r={31} fill={palette.brass} />
       <Circle cx={116} cy={82} r={24} fill={palette.sea} />
       <Path d="M100 78a17 17 0 0 1 13-12" stroke={palette.paper} strokeWidth={3} />
@@ -98,7 +118,10 @@ export function TrashScene(): ReactNode {
   return (
     <>
       <Path d="M62 62l10 68q28 9 56 0l10-68z" fill={palette.kraft} />
-      <Path d="M78 68l5 64M93 70l1 64M107 70l-1 64M122 68l-5 64M65 84q35 12 70 0M68 102q32 11 64 0M70 118q30 10 60 0" strokeOpacity={0.4} />
+      <Path
+        d="M78 68l5 64M93 70l1 64M107 70l-1 64M122 68l-5 64M65 84q35 12 70 0M68 102q32 11 64 0M70 118q30 10 60 0"
+        strokeOpacity={0.4}
+      />
       <Ellipse cx={100} cy={61} rx={41} ry={11} fill={palette.brass} />
       <Ellipse cx={100} cy={61} rx={33} ry={6} fill={palette.ink} />
       <Path d="M104 36q6-2 12-8" stroke={palette.brassDark} strokeDasharray="1 5" />
@@ -133,7 +156,10 @@ export function OfflineScene(): ReactNode {
       <Path d="M78 134q2-10 22-10t22 10z" fill={palette.brass} />
       <Path d="M128 40a46 46 0 0 1-56 72M100 122v3" stroke={palette.brassDark} strokeWidth={4} />
       <Circle cx={100} cy={76} r={38} fill={palette.sea} />
-      <Path d="M72 52q14-4 18 6t-6 16 2 16-4 19a38 38 0 0 1-10-57zM112 40q-8 14 2 20t4 16 17 12a38 38 0 0 0-23-48z" fill={palette.sage} />
+      <Path
+        d="M72 52q14-4 18 6t-6 16 2 16-4 19a38 38 0 0 1-10-57zM112 40q-8 14 2 20t4 16 17 12a38 38 0 0 0-23-48z"
+        fill={palette.sage}
+      />
       <Path d="M126 112a11 11 0 0 1 2-22 16 16 0 0 1 30-3 12.5 12.5 0 0 1 4 25z" fill={palette.paper} />
       <Path d="M30 58a8 8 0 0 1 2-16 12 12 0 0 1 22-2 9 9 0 0 1 4 18z" fill={palette.paper} />
       <Path d="M139 92l11 11M150 92l-11 11" stroke={palette.lacquer} strokeWidth={2.5} />

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { YearsAgoBadge } from '@/components/shared/YearsAgoBadge';
+import { Text } from '@/components/ui/Text';
+import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { createThemedStyles } from '@/hooks/useTheme';
+import type { LocalDate } from '@/types/dates';
+import { getYear } from '@/utils/dates';
+
+export function YearHeader({ date }: { date: LocalDate }): ReactNode {
+  const styles = useStyles();
+  const { formatWeekday } = useDateFormatter();
+  return (
+    <View testID={`year-header-${date}`} style={styles.header}>
+      <Text role="heading" variant="heading">
+        {getYear(date)}
+      </Text>
+      <View style={styles.middle}>
+        <Text variant="caption" tone="secondary" numberOfLines={1} style={styles.weekday}>
+          {formatWeekday(date)}
+        </Text>
+        <View style={styles.rule} />
+      </View>
+      <YearsAgoBadge date={date} style={styles.badges} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginTop: 6, marginBottom: 10 },
+  middle: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingTop: 3,
+    overflow: 'hidden',
+  },
+  weekday: { flexShrink: 1 },
+  rule: { flex: 1, height: 1, backgroundColor: colors.border },
+  badges: { justifyContent: 'flex-end' },
+}));
