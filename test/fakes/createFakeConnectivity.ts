@@ -1,6 +1,6 @@
-// OWNER: sync
-import type { Connectivity } from '@/services/connectivity/types';
+import { createConnectivityState } from '@/services/connectivity/createConnectivityState';
 
-export function createFakeConnectivity(): Connectivity {
-  return {};
+/** Starts online; `setOnline` changes that. */
+export function createFakeConnectivity() {
+  return createConnectivityState();
 }
