@@ -30,6 +30,7 @@ export async function openBrowserFileStore(name: string): Promise<FileStore> {
       return uris.get(path)!;
     },
     hasFile: (path) => blobs.has(path),
+    getFileSize: (path) => blobs.get(path)?.size ?? 0,
     readBytes: async (path) => new Uint8Array(await getBlob(path).arrayBuffer()),
     async writeBytes(path, bytes) {
       const blob = new Blob([new Uint8Array(bytes)]);

@@ -6,6 +6,7 @@ export function createFileStore(root: Directory): FileStore {
   return {
     getUri: (path) => new File(root, path).uri,
     hasFile: (path) => new File(root, path).exists,
+    getFileSize: (path) => new File(root, path).size ?? 0,
     readBytes: async (path) => new File(root, path).bytes(),
     async writeBytes(path, bytes) {
       const temporaryFile = new File(root, `${path}.partial`);

@@ -3,6 +3,8 @@ export interface FileStore {
   /** Returns the URI that displays or shares the file. It can change between launches, so never store it. */
   getUri(path: string): string;
   hasFile(path: string): boolean;
+  /** In bytes; 0 if the file does not exist. */
+  getFileSize(path: string): number;
   readBytes(path: string): Promise<Uint8Array<ArrayBuffer>>;
   /** Creates missing directories and replaces the file atomically. */
   writeBytes(path: string, bytes: Uint8Array): Promise<void>;

@@ -5,6 +5,7 @@ export function createFakeFileStore(rootUri = 'file:///app', files = new Map<str
     files,
     getUri: (path: string) => `${rootUri}/${path}`,
     hasFile: (path: string) => files.has(path),
+    getFileSize: (path: string) => files.get(path)?.length ?? 0,
     async readBytes(path: string) {
       if (!files.has(path)) throw new Error(`File "${path}" does not exist`);
       return files.get(path);
