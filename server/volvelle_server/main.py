@@ -1,5 +1,6 @@
 """Assembles the ASGI application and its uvicorn configuration."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from functools import partial
@@ -38,6 +39,8 @@ async def manage_resources(
     storage = PhotoStorage(settings.media_directory)
     storage.create_directories()
     relay = NoticeRelay(settings.database_url)
+    # A page of records allocates enough to trigger full collections; keep the modules out of them.
+    gc.freeze()
     try:
         async with relay.run_listener(), schedule_purge(database, storage):
             yield {"settings": settings, "database": database, "storage": storage, "relay": relay}

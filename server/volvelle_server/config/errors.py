@@ -5,7 +5,7 @@ from collections.abc import Mapping, Sequence
 from enum import StrEnum, auto
 from typing import Any
 
-from fastapi import FastAPI, Request, Response
+from fastapi import FastAPI, Request, Response, status
 from fastapi.exceptions import RequestValidationError
 from pydantic import Field
 from sqlalchemy.exc import OperationalError
@@ -97,7 +97,7 @@ def describe_errors(
 
 def summarize_validation_errors(errors: Sequence[Mapping[str, Any]]) -> str:
     """Name the first invalid field and the kind of error, without the input value."""
-    location = ".".join(str(part) for part in errors[0]["loc"])
+    location = ".".join(str(part) for part in errors[0]["loc"]) or "value"
     return f"{location}: {errors[0]['type']}"
 
 
@@ -121,9 +121,11 @@ def register_error_handlers(application: FastAPI) -> None:
         message = summarize_validation_errors(error.errors())
         return build_error_response(ApiError(ErrorCode.INVALID_REQUEST, message))
 
+    # FastAPI and Starlette raise a 400 for a body that they cannot parse.
+    @application.exception_handler(status.HTTP_400_BAD_REQUEST)
     @application.exception_handler(ClientDisconnect)
-    async def handle_disconnect(_request: Request, _error: ClientDisconnect) -> Response:
-        return build_error_response(ApiError(ErrorCode.INVALID_REQUEST, "body: incomplete"))
+    async def handle_unreadable_body(_request: Request, _error: Exception) -> Response:
+        return build_error_response(ApiError(ErrorCode.INVALID_REQUEST, "body: unreadable"))
 
     @application.exception_handler(OperationalError)
     @application.exception_handler(PoolTimeoutError)

@@ -28,10 +28,14 @@ class TokenClaims:
     expires_at: datetime
 
 
+def load_signing_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.load(settings.jwt_secret.get_secret_value(), TOKEN_ALGORITHM)
+
+
 def encode_token(settings: Settings, claims: TokenClaims) -> SessionResponse:
     expiry_seconds = int(claims.expires_at.timestamp())
     payload = {"sub": str(claims.account_id), "sid": str(claims.session_id), "exp": expiry_seconds}
-    token = jwt.encode(payload, settings.jwt_secret.get_secret_value(), TOKEN_ALGORITHM)
+    token = jwt.encode(payload, load_signing_key(settings), TOKEN_ALGORITHM)
     return SessionResponse(
         token=token, account_id=claims.account_id, expires_at=expiry_seconds * 1000
     )
@@ -42,7 +46,7 @@ def decode_token(settings: Settings, token: str) -> TokenClaims:
     try:
         payload = jwt.decode(
             token,
-            settings.jwt_secret.get_secret_value(),
+            load_signing_key(settings),
             algorithms=[TOKEN_ALGORITHM],
             options={"require": ["sub", "sid", "exp"]},
         )
