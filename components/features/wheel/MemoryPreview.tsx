@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { MemoryPhoto } from '@/components/shared/MemoryPhoto';
+import { PhotoFrame } from '@/components/ui/PhotoFrame';
+import { Text } from '@/components/ui/Text';
+import { Vinyl } from '@/components/ui/Vinyl';
+import { spacing } from '@/constants/theme';
+import { useMemoryTitle } from '@/hooks/useMemoryTitle';
+import type { MemorySummary } from '@/types/journal';
+
+interface MemoryPreviewProps {
+  memory: MemorySummary;
+  /** The row above the title. */
+  heading: ReactNode;
+  /** Replaces the note. */
+  body?: string;
+  bodyLineCount: number;
+  printSize: number;
+}
+
+/** A memory's print or record beside its title and the start of its note. */
+export function MemoryPreview({
+  memory,
+  heading,
+  body,
+  bodyLineCount,
+  printSize,
+}: MemoryPreviewProps): ReactNode {
+  const getMemoryTitle = useMemoryTitle();
+  const [photo] = memory.photos;
+  // An untitled memory takes its title from its note, and an added world event repeats its title there.
+  const hasOwnNote = memory.title !== '' && memory.kind === 'personal';
+  const bodyText = body ?? (hasOwnNote ? memory.excerpt.trim().replace(/\s+/g, ' ') : '');
+  const hasBody = bodyText !== '' && bodyLineCount > 0;
+  return (
+    <View style={styles.row}>
+      {photo && (
+        <PhotoFrame tilt={-3} borderWidth={Math.round(printSize / 20)} style={{ width: printSize }}>
+          <MemoryPhoto photoId={photo.id} />
+        </PhotoFrame>
+      )}
+      {!photo && memory.song && <Vinyl size={printSize * 0.85} />}
+      <View style={styles.texts}>
+        <View style={styles.heading}>{heading}</View>
+        <Text variant="cardTitle" numberOfLines={hasBody ? 1 : Math.min(bodyLineCount + 1, 2)}>
+          {getMemoryTitle(memory)}
+        </Text>
+        {hasBody && (
+          <Text variant="caption" tone="secondary" numberOfLines={bodyLineCount}>
+            {bodyText}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  texts: { flex: 1 },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    marginBottom: 6,
+  },
+});

@@ -1,0 +1,204 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { YearsAgoBadge } from '@/components/shared/YearsAgoBadge';
+import { Badge } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
+import { ColorDot } from '@/components/ui/ColorDot';
+import { Icon } from '@/components/ui/Icon';
+import { IconLabel } from '@/components/ui/IconLabel';
+import { Medallion } from '@/components/ui/Medallion';
+import { Separator } from '@/components/ui/Separator';
+import { TactilePressable } from '@/components/ui/TactilePressable';
+import { Text } from '@/components/ui/Text';
+import { sizes, spacing } from '@/constants/theme';
+import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useMemoryTitle } from '@/hooks/useMemoryTitle';
+import { useTheme } from '@/hooks/useTheme';
+import { useToday } from '@/hooks/useToday';
+import type { MonthDay } from '@/types/dates';
+import { getYearsAgo } from '@/utils/anniversaries';
+import { countDaysBetween, getDayIndex, getMonthDay } from '@/utils/dates';
+import { getMonthIndex } from '@/utils/dial/geometry';
+
+import { MemoryPreview } from './MemoryPreview';
+import { TextPreview } from './TextPreview';
+import { useCardMetrics } from './useCardMetrics';
+import type { NextReturn, PreviewContent } from './usePreview';
+
+interface PreviewCardProps {
+  monthDay: MonthDay;
+  content: PreviewContent;
+  onTurnToDay: (dayIndex: number) => void;
+}
+
+/** The card under the dial, in each of its states. */
+export function PreviewCard({ monthDay, content, onTurnToDay }: PreviewCardProps): ReactNode {
+  const { t } = useTranslation(['wheel', 'common', 'ui']);
+  const { formatMonthDay, monthNames } = useDateFormatter();
+  const { colors } = useTheme();
+  const { height, padding, printSize, bodyLineCount } = useCardMetrics();
+  const navigation = useNavigation();
+  const getMemoryTitle = useMemoryTitle();
+  const today = useToday();
+  const cardStyle = [styles.card, { height, paddingVertical: padding }];
+  const memoryMetrics = { printSize, bodyLineCount };
+  const invitation =
+    monthDay === getMonthDay(today)
+      ? t('card.todayInvitation', { month: monthNames[getMonthIndex(getDayIndex(monthDay))] })
+      : t('card.dayInvitation', { date: formatMonthDay(monthDay) });
+
+  function openDay(): void {
+    navigation.navigate('Day', { monthDay });
+  }
+
+  function turnToReturn({ date }: NextReturn): void {
+    onTurnToDay(getDayIndex(getMonthDay(date)));
+  }
+
+  function formatCountdown({ date }: NextReturn): string {
+    const dayCount = countDaysBetween(today, date);
+    return dayCount === 1 ? t('card.tomorrow') : t('card.inDays', { count: dayCount });
+  }
+
+  switch (content.kind) {
+    case 'loading':
+      return <Card accessible aria-busy aria-label={t('ui:loading')} style={cardStyle} />;
+
+    case 'error':
+      return (
+        <Card onPress={content.retry} style={cardStyle}>
+          <TextPreview
+            stamp={t('ui:retry')}
+            label={<Icon name="refresh-cw" size={16} tone="accent" />}
+            title={t('error.title')}
+            titleLineCount={1}
+            footnote={t('error.message')}
+          />
+        </Card>
+      );
+
+    case 'anniversaries':
+      return (
+        <Card
+          onPress={() => navigation.navigate('Today')}
+          accessibilityHint={t('card.sequenceHint', { count: content.memoryCount })}
+          style={cardStyle}
+        >
+          <MemoryPreview
+            memory={content.memory}
+            {...memoryMetrics}
+            heading={
+              <>
+                <YearsAgoBadge date={content.memory.date} />
+                <Medallion icon="play-filled" size={28} style={styles.playMark} />
+              </>
+            }
+          />
+        </Card>
+      );
+
+    case 'memories': {
+      const { memory, nextReturn } = content;
+      const heading = <YearsAgoBadge date={memory.date} />;
+      if (!nextReturn) {
+        return (
+          <Card onPress={openDay} style={cardStyle}>
+            <MemoryPreview memory={memory} heading={heading} {...memoryMetrics} />
+          </Card>
+        );
+      }
+      return (
+        <Card style={[styles.dividedCard, { height }]}>
+          <TactilePressable feedback="dim" onPress={openDay} style={styles.upperPart}>
+            <MemoryPreview memory={memory} heading={heading} printSize={printSize - 32} bodyLineCount={0} />
+          </TactilePressable>
+          <Separator />
+          <TactilePressable
+            feedback="dim"
+            onPress={() => turnToReturn(nextReturn)}
+            accessibilityHint={t('card.turnHint')}
+            style={styles.lowerPart}
+          >
+            <Text variant="captionStrong" tone="secondary" numberOfLines={1} style={styles.countdown}>
+              {t('card.nextReturn', {
+                countdown: formatCountdown(nextReturn),
+                title: getMemoryTitle(nextReturn.memory),
+              })}
+            </Text>
+            <Icon name="rotate-ccw" size={16} tone="secondary" />
+          </TactilePressable>
+        </Card>
+      );
+    }
+
+    case 'nextReturn': {
+      const { date, memory } = content.nextReturn;
+      return (
+        <Card
+          onPress={() => turnToReturn(content.nextReturn)}
+          accessibilityHint={t('card.turnHint')}
+          style={cardStyle}
+        >
+          <MemoryPreview
+            memory={memory}
+            {...memoryMetrics}
+            body={t('card.returnsOn', {
+              date: formatMonthDay(getMonthDay(date)),
+              count: getYearsAgo(memory.date, date),
+            })}
+            heading={
+              <>
+                <Badge label={formatCountdown(content.nextReturn)} tone="success" />
+                <Icon name="rotate-ccw" size={16} tone="secondary" />
+              </>
+            }
+          />
+        </Card>
+      );
+    }
+
+    case 'event': {
+      const { year, text, category } = content.event;
+      return (
+        <Card onPress={openDay} style={cardStyle}>
+          <TextPreview
+            stamp={t('card.onThisDay', { year })}
+            label={
+              <IconLabel
+                leading={<ColorDot color={colors.category[category]} />}
+                label={t(`common:categories.${category}`)}
+              />
+            }
+            title={text}
+            titleLineCount={2}
+            footnote={bodyLineCount > 1 ? invitation : undefined}
+          />
+        </Card>
+      );
+    }
+
+    case 'empty':
+      return (
+        <Card onPress={openDay} style={cardStyle}>
+          <TextPreview
+            stamp={formatMonthDay(monthDay)}
+            title={t('card.emptyTitle')}
+            titleLineCount={1}
+            footnote={invitation}
+          />
+        </Card>
+      );
+  }
+}
+
+const styles = StyleSheet.create({
+  card: { justifyContent: 'center' },
+  playMark: { marginVertical: -4 },
+  dividedCard: { paddingVertical: 0 },
+  upperPart: { flex: 1, justifyContent: 'center' },
+  lowerPart: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  countdown: { flex: 1 },
+});

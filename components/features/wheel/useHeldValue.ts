@@ -1,0 +1,8 @@
+import { useState } from 'react';
+
+/** Returns `value`, or, while `isHeld`, the last value from before. */
+export function useHeldValue<Value>(value: Value, isHeld: boolean): Value {
+  const [heldValue, setHeldValue] = useState(value);
+  if (!isHeld && heldValue !== value) setHeldValue(value);
+  return isHeld ? heldValue : value;
+}

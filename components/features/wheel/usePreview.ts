@@ -1,0 +1,90 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useMemo } from 'react';
+
+import { useToday } from '@/hooks/useToday';
+import { useWorldEvents } from '@/hooks/useWorldEvents';
+import { useGetDateCountsQuery, useGetDayMemoriesQuery } from '@/store/api/memoryEndpoints';
+import type { LocalDate, MonthDay } from '@/types/dates';
+import type { MemorySummary } from '@/types/journal';
+import type { WorldEvent } from '@/types/worldEvents';
+import { getMonthDay, getYear } from '@/utils/dates';
+import { findNextReturnDate, getReturningMemories, rankPreviewMemories } from '@/utils/dial/preview';
+
+import { useDebouncedValue } from './useDebouncedValue';
+import { useHeldValue } from './useHeldValue';
+
+/** Days that a turning dial passes faster than this are not queried. */
+const QUERY_DELAY_MS = 70;
+
+export interface NextReturn {
+  date: LocalDate;
+  memory: MemorySummary;
+}
+
+export type PreviewContent =
+  | { kind: 'loading' }
+  | { kind: 'error'; retry: () => void }
+  | { kind: 'anniversaries'; memory: MemorySummary; memoryCount: number }
+  | { kind: 'memories'; memory: MemorySummary; memoryCount: number; nextReturn: NextReturn | null }
+  | { kind: 'nextReturn'; nextReturn: NextReturn }
+  | { kind: 'event'; event: WorldEvent }
+  | { kind: 'empty' };
+
+interface Preview {
+  /** The day that `content` describes. It trails the selection while the dial turns. */
+  monthDay: MonthDay;
+  content: PreviewContent;
+  eventCount: number;
+}
+
+/** Returns the next anniversary after today: null when today has one or there is none, undefined while loading. */
+function useNextReturn(today: LocalDate): NextReturn | null | undefined {
+  const { data: dateCounts } = useGetDateCountsQuery();
+  const date = useMemo(() => findNextReturnDate(dateCounts ?? [], today), [dateCounts, today]);
+  const isUpcoming = date !== null && date !== today;
+  const { currentData: memories, isError } = useGetDayMemoriesQuery(
+    isUpcoming ? { monthDay: getMonthDay(date), year: getYear(date) } : skipToken,
+  );
+  if (!dateCounts) return undefined;
+  if (!isUpcoming || isError) return null;
+  if (!memories) return undefined;
+  const [memory] = rankPreviewMemories(getReturningMemories(memories, date), date);
+  return memory ? { date, memory } : null;
+}
+
+/** Chooses what the card shows for the selected day. */
+export function usePreview(selectedMonthDay: MonthDay): Preview {
+  const today = useToday();
+  const queriedMonthDay = useDebouncedValue(selectedMonthDay, QUERY_DELAY_MS);
+  const countsQuery = useGetDateCountsQuery();
+  const dayQuery = useGetDayMemoriesQuery({ monthDay: queriedMonthDay, year: getYear(today) });
+  // `data` keeps the previous day's memories during a query, so the day is held with it.
+  const monthDay = useHeldValue(queriedMonthDay, !dayQuery.currentData && !dayQuery.isError);
+  const { events, isLoading: areEventsLoading } = useWorldEvents(monthDay);
+  const upcomingReturn = useNextReturn(today);
+
+  function retry(): void {
+    void countsQuery.refetch();
+    void dayQuery.refetch();
+  }
+
+  function getContent(): PreviewContent {
+    if (countsQuery.isError || dayQuery.isError) return { kind: 'error', retry };
+    const isToday = monthDay === getMonthDay(today);
+    const nextReturn = isToday ? upcomingReturn : null;
+    if (!dayQuery.data || nextReturn === undefined) return { kind: 'loading' };
+
+    const anniversaries = isToday ? getReturningMemories(dayQuery.data, today) : [];
+    const [anniversary] = rankPreviewMemories(anniversaries, today);
+    if (anniversary) return { kind: 'anniversaries', memory: anniversary, memoryCount: anniversaries.length };
+
+    const memories = rankPreviewMemories(dayQuery.data, today);
+    if (memories[0])
+      return { kind: 'memories', memory: memories[0], memoryCount: memories.length, nextReturn };
+    if (nextReturn) return { kind: 'nextReturn', nextReturn };
+    if (events[0]) return { kind: 'event', event: events[0] };
+    return { kind: areEventsLoading ? 'loading' : 'empty' };
+  }
+
+  return { monthDay, content: getContent(), eventCount: events.length };
+}
