@@ -1,5 +1,5 @@
 /** Draws the app icon, the Android adaptive icon, the splash image and the notification icon into assets/. */
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 
 const CANVAS_SIZE = 1024;
 const MONTH_COLORS = [
@@ -96,7 +96,7 @@ function drawSilhouette(): string {
     <circle r="96" fill="#FFF"/><path d="M-90-460H90v150L0-180l-90-130z" fill="#FFF"/>`;
 }
 
-function renderImage(artwork: string, scale: number, background = ''): sharp.Sharp {
+function renderImage(artwork: string, scale: number, background = ''): Sharp {
   const center = CANVAS_SIZE / 2;
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${CANVAS_SIZE}" height="${CANVAS_SIZE}">
     ${DEFINITIONS}${background}<g transform="translate(${center} ${center}) scale(${scale})">${artwork}</g></svg>`;
