@@ -1,7 +1,9 @@
+from uuid import uuid4
+
 import pytest
 
 from tests.support.device import get_error
-from tests.support.factories import build_memory
+from tests.support.factories import JPEG, build_memory
 
 TABLES = ("accounts", "sessions", "records", "commits")
 
@@ -43,6 +45,16 @@ def test_cursor_diverges_after_its_sequence_is_reused(
     restore_backup()
     for _ in range(later_commit_count):
         tablet.upload_record(build_memory())
+
+    assert get_error(phone.post_sync()) == (409, "history_diverged")
+
+
+def test_cursor_diverges_when_only_a_photo_was_lost(phone, create_backup):
+    restore_backup = create_backup()
+    phone.upload_photo(uuid4(), JPEG)
+    phone.sync_page()
+
+    restore_backup()
 
     assert get_error(phone.post_sync()) == (409, "history_diverged")
 

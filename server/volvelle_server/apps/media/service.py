@@ -16,6 +16,7 @@ from volvelle_server.apps.media.models import Photo
 from volvelle_server.apps.media.schemas import PhotoResponse
 from volvelle_server.apps.media.storage import PhotoStorage, write_file_durably
 from volvelle_server.apps.sync.models import HAS_SEQUENCE, RecordRow
+from volvelle_server.apps.sync.repository import write_commit
 from volvelle_server.config.database import Database
 from volvelle_server.config.errors import ApiError, ErrorCode
 
@@ -40,7 +41,7 @@ async def store_photo(
     try:
         await asyncio.to_thread(write_file_durably, temporary_path, content)
         async with database.begin_transaction() as connection:
-            await get_account(connection, account_id, lock=True)
+            account = await get_account(connection, account_id, lock=True)
             stored_sha256 = await get_stored_sha256(connection, account_id, photo_id)
             if stored_sha256 is None:
                 if await get_used_bytes(connection, account_id) + len(content) > quota_bytes:
@@ -59,6 +60,8 @@ async def store_photo(
                     index_elements=[Photo.account_id, Photo.id], set_={"unreferenced_since": None}
                 )
             )
+            # Later cursors include this commit, so a restore that loses only photos is detected.
+            await write_commit(connection, account, records=[])
             await publish_event(connection, account_id, AccountEvent.MEDIA_CHANGED)
     finally:
         await asyncio.to_thread(temporary_path.unlink, missing_ok=True)

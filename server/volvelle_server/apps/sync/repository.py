@@ -1,4 +1,4 @@
-"""The SQL of sync. Each function runs one statement, however many records it handles."""
+"""The SQL of sync. Each function runs at most one statement, however many records it handles."""
 
 import secrets
 from collections.abc import Collection, Sequence
@@ -103,8 +103,9 @@ async def write_commit(
     """Give `records` the next sequences, in order, and return the account's new state.
 
     Requires the account lock, which makes commits visible in the order of their sequences.
+    A commit without records still takes one sequence.
     """
-    sequence = account.last_sequence + len(records)
+    sequence = account.last_sequence + max(len(records), 1)
     token = secrets.token_hex(16)
     rows = [
         {
