@@ -1,6 +1,27 @@
-// OWNER: transfer
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SectionRow } from '@/components/ui/SectionRow';
+import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useAppSelector } from '@/store/hooks';
+import { selectIsPremium } from '@/store/slices/entitlement/entitlementSlice';
 
 export function ExportRow(): ReactNode {
-  return null;
+  const { t } = useTranslation('transfer');
+  const navigation = useNavigation();
+  const { formatTimestamp } = useDateFormatter();
+  const isPremium = useAppSelector(selectIsPremium);
+  const lastExportAt = useAppSelector((state) => state.settings.lastExportAt);
+  return (
+    <SectionRow
+      icon="archive"
+      title={t('export.title')}
+      subtitle={
+        lastExportAt === null ? undefined : t('export.lastExported', { date: formatTimestamp(lastExportAt) })
+      }
+      isLocked={!isPremium}
+      onPress={() => navigation.navigate('Export')}
+    />
+  );
 }

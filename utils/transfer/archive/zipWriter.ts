@@ -1,0 +1,81 @@
+import './installBuffer';
+
+import JSZip from 'jszip';
+
+export interface ZipInput {
+  name: string;
+  /** Called when the file's turn comes, so that one file is in memory at a time. */
+  read(): Promise<Uint8Array>;
+  isCompressible: boolean;
+}
+
+type StreamListener = (bytes?: Uint8Array) => void;
+
+/** The part of a Node.js readable stream that jszip uses. It reads nothing until first resumed. */
+class LazyFileStream {
+  private readonly listeners = new Map<string, StreamListener>();
+  private hasStarted = false;
+
+  constructor(
+    private readonly input: ZipInput,
+    private readonly onError: (error: unknown) => void,
+  ) {}
+
+  on(eventName: string, listener: StreamListener): this {
+    this.listeners.set(eventName, listener);
+    return this;
+  }
+
+  pause(): void {}
+
+  resume(): void {
+    if (this.hasStarted) return;
+    this.hasStarted = true;
+    this.input
+      .read()
+      .then((bytes) => {
+        this.listeners.get('data')?.(bytes);
+        this.listeners.get('end')?.();
+      })
+      .catch(this.onError);
+  }
+}
+
+/** Streams a ZIP of `inputs` to `writeChunk`. Stops and rejects when a read or a write throws. */
+export function writeZip(
+  inputs: ZipInput[],
+  modifiedAt: Date,
+  writeChunk: (chunk: Uint8Array) => void,
+): Promise<void> {
+  return new Promise((resolve, reject) => {
+    const zip = new JSZip();
+    let hasFailed = false;
+    const handleError = (error: unknown): void => {
+      hasFailed = true;
+      output.pause();
+      reject(error);
+    };
+    for (const input of inputs) {
+      const stream = new LazyFileStream(input, handleError) as unknown as NodeJS.ReadableStream;
+      zip.file(input.name, stream, {
+        binary: true,
+        date: modifiedAt,
+        createFolders: false,
+        compression: input.isCompressible ? 'DEFLATE' : 'STORE',
+      });
+    }
+    // Without `streamFiles`, sizes precede each file's data, which every unzip tool accepts.
+    const output = zip.generateInternalStream({ type: 'uint8array' });
+    output
+      .on('data', (chunk) => {
+        try {
+          if (!hasFailed) writeChunk(chunk);
+        } catch (error) {
+          handleError(error);
+        }
+      })
+      .on('error', handleError)
+      .on('end', resolve)
+      .resume();
+  });
+}

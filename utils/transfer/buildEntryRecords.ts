@@ -1,0 +1,62 @@
+import { MAX_TITLE_LENGTH } from '@/constants/limits';
+import type { Memory, Photo, Place, Song } from '@/types/journal';
+
+import { fitText } from './markup/plainText';
+import { deriveImportId } from './parsers/entryCollector';
+import { splitEntry } from './splitEntry';
+import type { ImportedEntry } from './types';
+
+/** About 110 metres: entries written at one named place share a pin. */
+const COORDINATE_DIGITS = 3;
+
+export interface EntryRecords {
+  memories: Memory[];
+  place: Place | null;
+  song: Song | null;
+}
+
+/** Converts `entry`, whose readable photos are stored as `photos`, to one memory or several parts. */
+export function buildEntryRecords(entry: ImportedEntry, photos: Photo[]): EntryRecords {
+  const place = entry.place && buildPlace(entry.place);
+  const song = entry.song && buildSong(entry.song);
+  const parts = splitEntry(entry.note, photos);
+  const memories = parts.map((part, index): Memory => {
+    const firstPart: Memory = {
+      ...part,
+      id: entry.id,
+      date: entry.date,
+      title: entry.title,
+      categoryId: null,
+      kind: 'personal',
+      sourceEventId: null,
+      songId: song?.id ?? null,
+      placeId: place?.id ?? null,
+      isMuted: false,
+      continuationOfId: null,
+      createdAt: entry.createdAt,
+    };
+    if (index === 0) return firstPart;
+    const position = ` (${index + 1}/${parts.length})`;
+    return {
+      ...firstPart,
+      id: deriveImportId(`part:${entry.id}:${index}`),
+      title: (fitText(entry.title, MAX_TITLE_LENGTH - position.length) + position).trim(),
+      songId: null,
+      placeId: null,
+      continuationOfId: entry.id,
+      // Day lists the memories of a date by createdAt.
+      createdAt: entry.createdAt + index,
+    };
+  });
+  return { memories, place, song };
+}
+
+function buildPlace(place: NonNullable<ImportedEntry['place']>): Place {
+  const key = `place:${place.name}:${place.lat.toFixed(COORDINATE_DIGITS)}:${place.lng.toFixed(COORDINATE_DIGITS)}`;
+  return { ...place, id: deriveImportId(key), favourite: false, source: 'custom' };
+}
+
+function buildSong(song: NonNullable<ImportedEntry['song']>): Song {
+  const id = deriveImportId(`song:${JSON.stringify([song.title, song.artist])}`);
+  return { ...song, id, artworkUrl: null, url: null, favourite: false };
+}
