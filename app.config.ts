@@ -1,8 +1,19 @@
 import type { ExpoConfig } from 'expo/config';
 
+import dePrompts from './locales/de/permissionPrompts.json';
+import enPrompts from './locales/en/permissionPrompts.json';
+import esPrompts from './locales/es/permissionPrompts.json';
+import frPrompts from './locales/fr/permissionPrompts.json';
 import { version } from './package.json';
 
 const APPLICATION_ID = 'app.volvelle.journal';
+
+const locales = {
+  en: { ios: enPrompts },
+  es: { ios: esPrompts },
+  fr: { ios: frPrompts },
+  de: { ios: dePrompts },
+};
 
 const config: ExpoConfig = {
   name: 'Volvelle',
@@ -12,8 +23,63 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: APPLICATION_ID },
-  android: { package: APPLICATION_ID },
+  icon: './assets/icon.png',
+  locales,
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    infoPlist: { ...enPrompts },
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APPLICATION_ID,
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#183934' },
+    // Libraries and the template declare these for features that the app does not use.
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW', 'android.permission.READ_MEDIA_IMAGES'],
+  },
+  plugins: [
+    './plugins/withAndroidBackupRules',
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 200,
+        backgroundColor: '#EFE6D2',
+        dark: { backgroundColor: '#17130F' },
+      },
+    ],
+    ['expo-localization', { supportedLocales: Object.keys(locales) }],
+    [
+      'expo-secure-store',
+      { configureAndroidBackup: false, faceIDPermission: enPrompts.NSFaceIDUsageDescription },
+    ],
+    ['expo-local-authentication', { faceIDPermission: enPrompts.NSFaceIDUsageDescription }],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: enPrompts.NSPhotoLibraryUsageDescription,
+        cameraPermission: enPrompts.NSCameraUsageDescription,
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-audio',
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: enPrompts.NSLocationWhenInUseUsageDescription,
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    [
+      'expo-calendar',
+      { calendarPermission: enPrompts.NSCalendarsFullAccessUsageDescription, remindersPermission: false },
+    ],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: '#A8341C' }],
+  ],
 };
 
 export default config;

@@ -1,10 +1,15 @@
 require('tsx/cjs');
 
-const releaseConfig = require('../app.config.ts').default;
+const { name, slug, scheme, version, platforms, ios, extra } = require('../app.config.ts').default;
 
-/** The release configuration with the browser preview added. */
+/** This root only serves JavaScript. The native projects of a development build come from the release's config. */
 module.exports = {
-  ...releaseConfig,
-  platforms: [...releaseConfig.platforms, 'web'],
+  name,
+  slug,
+  scheme,
+  version,
+  ios,
+  extra,
+  platforms: [...platforms, 'web'],
   web: { bundler: 'metro', output: 'single' },
 };
