@@ -1,14 +1,21 @@
-// OWNER: premium
-import type { Entitlements } from '@/services/entitlements/types';
+import { buildSampleEntitlement, SAMPLE_OFFERS, type SampleAccount } from '@/dev/standIns/sampleProducts';
 
-export function createFakeEntitlements({ isPremium = false } = {}): Entitlements {
+const NOW = Date.parse('2027-06-14T12:00:00Z');
+
+/** The app sees the result of `setAccount` at its next check: on resume, or at a relaunch. */
+export function createFakeEntitlements({ isPremium = false } = {}) {
+  let entitlement = buildSampleEntitlement(isPremium ? 'lifetime' : 'none', NOW);
+
+  function setAccount(account: SampleAccount, fields = {}) {
+    entitlement = { ...buildSampleEntitlement(account, NOW), ...fields };
+    return entitlement;
+  }
+
   return {
-    current: async () => ({
-      premium: isPremium,
-      product: null,
-      expiresAt: null,
-      willRenew: false,
-      checkedAt: 0,
-    }),
+    setAccount,
+    getOffers: jest.fn(async () => SAMPLE_OFFERS),
+    purchase: jest.fn(async (product) => setAccount(product)),
+    restore: jest.fn(async () => entitlement),
+    current: jest.fn(async () => entitlement),
   };
 }

@@ -1,0 +1,103 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { TactilePressable } from '@/components/ui/TactilePressable';
+import { Text } from '@/components/ui/Text';
+import { createThemedStyles } from '@/hooks/useTheme';
+import type { Offer, Product } from '@/types/premium';
+
+const PLACEHOLDER_COUNT = 3;
+
+interface OfferListProps {
+  offers: Offer[];
+  selectedProduct: Product;
+  isDisabled: boolean;
+  onSelect: (product: Product) => void;
+}
+
+export function OfferList({ offers, selectedProduct, isDisabled, onSelect }: OfferListProps): ReactNode {
+  const { t } = useTranslation('premium');
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={t('offers.label')} style={styles.list}>
+      {offers.map(({ product, price, weeklyPrice }) => {
+        const isSelected = product === selectedProduct;
+        const tone = isSelected ? 'onBrass' : 'inverse';
+        const name = t(`products.${product}.name`);
+        const period = t(`products.${product}.period`);
+        const detail = weeklyPrice === null ? period : t('offers.weeklyPrice', { price: weeklyPrice });
+        return (
+          <TactilePressable
+            key={product}
+            role="radio"
+            aria-label={`${name}, ${price}, ${detail}`}
+            aria-checked={isSelected}
+            disabled={isDisabled}
+            onPress={() => onSelect(product)}
+            style={[styles.offer, isSelected ? styles.selected : isDisabled && styles.disabled]}
+          >
+            <Icon name={isSelected ? 'check-circle' : 'circle'} tone={tone} />
+            <View style={styles.texts}>
+              <Text variant="cardTitle" tone={tone}>
+                {name}
+              </Text>
+              <Text variant="caption" tone={isSelected ? 'onPrint' : 'inverseSecondary'}>
+                {detail}
+              </Text>
+            </View>
+            <Text variant="cardTitle" tone={tone}>
+              {price}
+            </Text>
+          </TactilePressable>
+        );
+      })}
+    </View>
+  );
+}
+
+/** Holds the offers' space while they load. */
+export function OfferListPlaceholder(): ReactNode {
+  const { t } = useTranslation('premium');
+  const styles = useStyles();
+  return (
+    <View accessible role="progressbar" aria-label={t('offers.loading')} style={styles.list}>
+      {Array.from({ length: PLACEHOLDER_COUNT }, (_, index) => (
+        <View key={index} style={[styles.offer, styles.disabled]}>
+          <Icon name="circle" tone="inverseSecondary" />
+          <View style={[styles.texts, styles.bars]}>
+            <View style={[styles.bar, { width: 84 }]} />
+            <View style={[styles.bar, { width: 124, height: 8 }]} />
+          </View>
+          <View style={[styles.bar, { width: 52 }]} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
+  list: { gap: spacing.sm },
+  offer: {
+    minHeight: 62,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.iconGap,
+    paddingHorizontal: spacing.card,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.enamelBorder,
+    backgroundColor: colors.enamelInset,
+  },
+  selected: {
+    borderColor: colors.highlight,
+    backgroundColor: colors.textInverse,
+    boxShadow: `0 0 0 1.5px ${colors.brass}`,
+  },
+  disabled: { opacity: 0.55 },
+  texts: { flex: 1 },
+  bars: { gap: spacing.sm },
+  bar: { height: 13, borderRadius: radii.pill, backgroundColor: colors.enamelBorder },
+}));

@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Screen } from '@/components/layout/Screen';
+import { DecorativeDial } from '@/components/shared/dial/DecorativeDial';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { spacing } from '@/constants/theme';
+
+import { useIsShortScreen } from './useIsShortScreen';
+
+/** The fraction of the dial's width that is on the screen. */
+const VISIBLE_DIAL_FRACTION = 0.58;
+
+interface PaywallLayoutProps {
+  title: string;
+  message: string;
+  onClose: () => void;
+  /** Pinned under the scrolling content. */
+  footer: ReactNode;
+  children: ReactNode;
+}
+
+export function PaywallLayout({ title, message, onClose, footer, children }: PaywallLayoutProps): ReactNode {
+  const { t } = useTranslation('premium');
+  const { fontScale } = useWindowDimensions();
+  const isShortScreen = useIsShortScreen();
+  const dialSize = isShortScreen ? 168 : 220;
+  // Large text needs the whole width.
+  const visibleDialWidth = fontScale > 1.3 ? 0 : dialSize * VISIBLE_DIAL_FRACTION;
+
+  return (
+    <Screen background="enamel">
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        <View style={styles.hero}>
+          {visibleDialWidth > 0 && (
+            <View aria-hidden style={[styles.dial, { right: visibleDialWidth - dialSize }]}>
+              <DecorativeDial size={dialSize} />
+            </View>
+          )}
+          <IconButton icon="x" label={t('close')} variant="enamel" onPress={onClose} style={styles.close} />
+          <View style={[styles.heroTexts, { marginRight: Math.max(visibleDialWidth + 4, spacing.screen) }]}>
+            <Text variant="sectionLabel" tone="highlight">
+              {t('name')}
+            </Text>
+            <Text role="heading" variant={isShortScreen ? 'memoryTitle' : 'title'} tone="inverse">
+              {title}
+            </Text>
+            <Text variant="subtitle" tone="inverseSecondary">
+              {message}
+            </Text>
+          </View>
+        </View>
+        <View style={styles.body}>{children}</View>
+      </ScrollView>
+      <View style={styles.footer}>{footer}</View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, overflow: 'hidden', paddingBottom: spacing.md },
+  hero: { gap: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.lg },
+  heroTexts: { gap: 6, marginLeft: spacing.screen },
+  dial: { position: 'absolute', top: spacing.sm, transform: [{ rotate: '-14deg' }], pointerEvents: 'none' },
+  body: { flexGrow: 1, gap: spacing.lg, paddingHorizontal: spacing.screen },
+  footer: { gap: spacing.sm, paddingTop: spacing.sm, paddingHorizontal: spacing.screen },
+  close: { marginLeft: spacing.screen },
+});
