@@ -1,0 +1,14 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { renderApplication } from '@/test/support/renderApplication';
+
+test('keeps the chosen appearance after a relaunch', async () => {
+  const { services } = await renderApplication({ path: 'settings' });
+  await fireEvent.press(await screen.findByRole('button', { name: 'Appearance' }));
+  await fireEvent.press(await screen.findByRole('radio', { name: 'Dark' }));
+
+  await screen.unmount();
+  await renderApplication({ path: 'settings', services });
+
+  expect(await screen.findByText('Dark')).toBeVisible();
+});
