@@ -45,7 +45,8 @@ export function RootNavigator(): ReactNode {
       {hasCompletedOnboarding ? (
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} />
-          <Stack.Screen name="Day" component={DayScreen} />
+          {/* On Day a sideways swipe changes the date, so only a swipe from the edge goes back. */}
+          <Stack.Screen name="Day" component={DayScreen} options={{ fullScreenGestureEnabled: false }} />
           <Stack.Screen name="Today" component={TodayScreen} options={sheetOptions} />
           <Stack.Screen name="MemoryDetail" component={MemoryDetailScreen} />
           <Stack.Screen name="Editor" component={EditorScreen} options={sheetOptions} />
