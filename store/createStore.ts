@@ -10,6 +10,7 @@ import { registerJournalListeners } from './listeners/journalListeners';
 import { registerLifecycleListeners } from './listeners/lifecycleListeners';
 import { registerReminderListeners } from './listeners/reminderListeners';
 import { registerSyncListeners } from './listeners/syncListeners';
+import { registerTransferListeners } from './listeners/transferListeners';
 import { registerWidgetListeners } from './listeners/widgetListeners';
 import { registerWorldEventListeners } from './listeners/worldEventListeners';
 import { rootReducer } from './rootReducer';
@@ -31,6 +32,7 @@ const LISTENER_REGISTRATIONS = [
   registerCalendarListeners,
   registerWorldEventListeners,
   registerSyncListeners,
+  registerTransferListeners,
 ];
 
 /** Returns a store with today's date, the settings and the entitlement loaded. `applicationStarted` starts its work. */
