@@ -5,6 +5,7 @@ import {
 import type { ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { AboutScreen } from '@/components/features/about/AboutScreen';
 import { CategoriesScreen } from '@/components/features/categories/CategoriesScreen';
 import { CloudSyncScreen } from '@/components/features/cloudSync/CloudSyncScreen';
 import { DayScreen } from '@/components/features/day/DayScreen';
@@ -61,6 +62,7 @@ export function RootNavigator(): ReactNode {
           <Stack.Screen name="SignIn" component={SignInScreen} />
           <Stack.Screen name="Export" component={ExportScreen} />
           <Stack.Screen name="Import" component={ImportScreen} />
+          <Stack.Screen name="About" component={AboutScreen} />
         </>
       ) : (
         <Stack.Screen name="Onboarding" component={OnboardingScreen} />

@@ -15,3 +15,10 @@ test('a database that does not open', async ({ page }) => {
   await expect(page.getByText('Your journal didn’t open')).toBeVisible();
   await captureScreenshots(page, 'startup-failure');
 });
+
+test('About', async ({ page }) => {
+  await openPreview(page, '/settings');
+  await page.getByRole('button', { name: 'About' }).click();
+  await expect(page.getByText('Our promise')).toBeVisible();
+  await captureScreenshots(page, 'about');
+});

@@ -1,8 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { SectionGroup } from '@/components/ui/SectionGroup';
+import { SectionRow } from '@/components/ui/SectionRow';
 
 import { AppLockRow } from './rows/AppLockRow';
 import { AppearanceRow } from './rows/AppearanceRow';
@@ -21,6 +23,7 @@ import { WorldEventsRow } from './rows/WorldEventsRow';
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation('settings');
+  const navigation = useNavigation();
   return (
     <ScrollScreen title={t('title')}>
       <SubscriptionCard />
@@ -41,6 +44,7 @@ export function SettingsScreen(): ReactNode {
       </SectionGroup>
       <SectionGroup title={t('sections.device')}>
         <AppearanceRow />
+        <SectionRow icon="info" title={t('about.title')} onPress={() => navigation.navigate('About')} />
         <EraseRow />
       </SectionGroup>
     </ScrollScreen>
