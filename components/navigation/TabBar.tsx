@@ -14,7 +14,7 @@ import { useFloatingOffset } from '@/hooks/useBottomClearance';
 import { createThemedStyles, useTheme } from '@/hooks/useTheme';
 
 const iconByRouteName: Record<string, IconName> = {
-  Wheel: 'aperture',
+  Wheel: 'dial',
   Shuffle: 'shuffle',
   Map: 'map',
   Playlist: 'disc',

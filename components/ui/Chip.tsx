@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { createThemedStyles } from '@/hooks/useTheme';
 
@@ -45,7 +45,11 @@ export function Chip({
       style={[styles.chip, isSelected && styles.selected, isDisabled && styles.disabled, style]}
     >
       {icon && <Icon name={icon} size={17} tone={tone} />}
-      {dotColor !== undefined && <ColorDot color={dotColor} />}
+      {dotColor !== undefined && (
+        <View style={isSelected && styles.dotRing}>
+          <ColorDot color={dotColor} />
+        </View>
+      )}
       <Text variant="label" tone={tone} numberOfLines={2} style={styles.label}>
         {label}
       </Text>
@@ -69,6 +73,7 @@ const useStyles = createThemedStyles(({ colors, radii, shadows, sizes, spacing }
     boxShadow: shadows.control,
   },
   selected: { backgroundColor: colors.enamel, boxShadow: shadows.print },
+  dotRing: { margin: -2, padding: 2, borderRadius: radii.pill, backgroundColor: colors.textInverse },
   disabled: { opacity: 0.5 },
   label: { flexShrink: 1 },
 }));

@@ -50,8 +50,8 @@ export function GlossyFill({ gradient, borderRadius }: GlossyFillProps): ReactNo
   return (
     <LinearGradient
       colors={gradients[gradient]}
-      start={{ x: 0.42, y: 0 }}
-      end={{ x: 0.58, y: 1 }}
+      start={{ x: 0.48, y: 0 }}
+      end={{ x: 0.52, y: 1 }}
       style={[styles.fill, { borderRadius }]}
     >
       <View style={[styles.fill, styles.bevel, { borderRadius }]} />

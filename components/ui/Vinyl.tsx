@@ -13,13 +13,18 @@ import Svg, { Circle, Path } from 'react-native-svg';
 import { useTheme } from '@/hooks/useTheme';
 
 const REVOLUTION_DURATION_MS = 1800;
-const GROOVE_RADII = [22, 25, 28, 31, 34, 37, 40, 43, 46];
+const GROOVE_PATH = [22, 25, 28, 31, 34, 37, 40, 43, 46]
+  .map(
+    (radius) =>
+      `M${50 - radius} 50a${radius} ${radius} 0 1 0 ${2 * radius} 0a${radius} ${radius} 0 1 0 ${-2 * radius} 0`,
+  )
+  .join('');
 /** Nested pairs of opposite sectors, which add up to a soft reflection. */
-const SHEEN_PATHS = [
-  'M50 50 71 4.7A50 50 0 0 1 95.3 29zM50 50 29 95.3A50 50 0 0 1 4.7 71z',
-  'M50 50 76.5 7.6A50 50 0 0 1 92.4 23.5zM50 50 23.5 92.4A50 50 0 0 1 7.6 76.5z',
-  'M50 50 81.5 11.1A50 50 0 0 1 88.9 18.5zM50 50 18.5 88.9A50 50 0 0 1 11.1 81.5z',
-];
+const SHEEN_PATHS = [3, 6, 9, 12, 15, 18].map((halfChord) => {
+  const reach = Math.sqrt(50 ** 2 - halfChord ** 2);
+  const [left, right] = [50 - halfChord, 50 + halfChord];
+  return `M${left} ${50 - reach}A50 50 0 0 1 ${right} ${50 - reach}L${left} ${50 + reach}A50 50 0 0 0 ${right} ${50 + reach}z`;
+});
 
 interface VinylProps {
   size?: number;
@@ -53,20 +58,9 @@ export function Vinyl({
       <Animated.View style={[StyleSheet.absoluteFill, rotationStyle]}>
         <Svg width={size} height={size} viewBox="0 0 100 100">
           <Circle cx={50} cy={50} r={50} fill={colors.vinyl} />
-          {GROOVE_RADII.map((radius) => (
-            <Circle
-              key={radius}
-              cx={50}
-              cy={50}
-              r={radius}
-              fill="none"
-              stroke={colors.print}
-              strokeOpacity={0.07}
-              strokeWidth={0.7}
-            />
-          ))}
+          <Path d={GROOVE_PATH} fill="none" stroke={colors.print} strokeOpacity={0.07} strokeWidth={0.7} />
           {SHEEN_PATHS.map((path) => (
-            <Path key={path} d={path} fill={colors.print} fillOpacity={0.07} />
+            <Path key={path} d={path} transform="rotate(45 50 50)" fill={colors.print} fillOpacity={0.035} />
           ))}
           <Circle cx={50} cy={50} r={17.5} fill={labelColor} />
           <Circle cx={50} cy={50} r={2.8} fill={colors.print} />

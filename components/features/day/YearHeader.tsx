@@ -1,25 +1,31 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { YearsAgoBadge } from '@/components/shared/YearsAgoBadge';
 import { Text } from '@/components/ui/Text';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { createThemedStyles } from '@/hooks/useTheme';
 import type { LocalDate } from '@/types/dates';
-import { getYear } from '@/utils/dates';
+import { getMonthDay, getYear, LEAP_DAY } from '@/utils/dates';
+
+const MAX_WEEKDAY_FONT_SCALE = 1.15;
 
 export function YearHeader({ date }: { date: LocalDate }): ReactNode {
   const styles = useStyles();
   const { formatWeekday } = useDateFormatter();
+  const { fontScale } = useWindowDimensions();
+  const hasRoomForWeekday = fontScale <= MAX_WEEKDAY_FONT_SCALE && getMonthDay(date) !== LEAP_DAY;
   return (
     <View testID={`year-header-${date}`} style={styles.header}>
       <Text role="heading" variant="heading">
         {getYear(date)}
       </Text>
       <View style={styles.middle}>
-        <Text variant="caption" tone="secondary" numberOfLines={1} style={styles.weekday}>
-          {formatWeekday(date)}
-        </Text>
+        {hasRoomForWeekday && (
+          <Text variant="caption" tone="secondary" numberOfLines={1} style={styles.weekday}>
+            {formatWeekday(date)}
+          </Text>
+        )}
         <View style={styles.rule} />
       </View>
       <YearsAgoBadge date={date} style={styles.badges} />
@@ -38,6 +44,6 @@ const useStyles = createThemedStyles(({ colors, spacing }) => ({
     overflow: 'hidden',
   },
   weekday: { flexShrink: 1 },
-  rule: { flex: 1, height: 1, backgroundColor: colors.border },
+  rule: { flex: 1, height: 1, backgroundColor: colors.borderStrong, opacity: 0.5 },
   badges: { justifyContent: 'flex-end' },
 }));

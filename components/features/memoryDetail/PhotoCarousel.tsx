@@ -41,7 +41,9 @@ export function PhotoCarousel({ photos, date }: PhotoCarouselProps): ReactNode {
   const aspectRatio = Math.min(Math.max(width / height, MIN_ASPECT_RATIO), MAX_ASPECT_RATIO);
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
-    if (!isViewerVisible) setPageIndex(Math.round(nativeEvent.contentOffset.x / pageWidth));
+    const index = Math.round(nativeEvent.contentOffset.x / pageWidth);
+    // An overscroll reports an offset outside the pages.
+    if (!isViewerVisible && photos[index]) setPageIndex(index);
   }
 
   function showPage(index: number): void {
