@@ -1,20 +1,14 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
-import { showToast } from '@/components/ui/Toast';
-import { useServices } from '@/hooks/useServices';
 import { splitNoteIntoSegments } from '@/utils/noteLinks';
+
+import { useOpenUrl } from './useOpenUrl';
 
 /** A memory's full note: selectable, with tappable http(s) links. */
 export function NoteText({ note }: { note: string }): ReactNode {
-  const { t } = useTranslation('memory');
-  const { links } = useServices();
-
-  function openLink(url: string): void {
-    links.openUrl(url).catch(() => showToast({ message: t('linkFailed'), tone: 'error' }));
-  }
+  const openUrl = useOpenUrl();
 
   return (
     <Text variant="note" selectable>
@@ -25,7 +19,7 @@ export function NoteText({ note }: { note: string }): ReactNode {
             role="link"
             variant="note"
             tone="accent"
-            onPress={() => openLink(text)}
+            onPress={() => openUrl(text)}
             style={styles.link}
           >
             {text}
