@@ -16,9 +16,10 @@ import { constrainZoom, NO_ZOOM, type Zoom, zoomAroundPoint } from '@/utils/phot
 import { getSwipeStep } from '@/utils/swipe';
 
 const DOUBLE_TAP_SCALE = 2.5;
+const AXIS_LOCK_DISTANCE = 6;
 const TAP_MAX_DISTANCE = 16;
 
-type DragMode = 'pan' | 'page' | 'dismiss';
+type DragMode = 'undecided' | 'pan' | 'page' | 'dismiss';
 
 interface PhotoViewerOptions {
   viewport: ImageSize;
@@ -53,7 +54,7 @@ export function usePhotoViewerGestures({
   const zoom = useSharedValue<Zoom>(NO_ZOOM);
   const pagePosition = useSharedValue(index);
   const dismissOffset = useSharedValue(0);
-  const dragMode = useSharedValue<DragMode>('page');
+  const dragMode = useSharedValue<DragMode>('undecided');
 
   function toggleZoomAt(focalX: number, focalY: number): void {
     const zoomedIn = constrainZoom(
@@ -88,15 +89,18 @@ export function usePhotoViewerGestures({
     .withTestId('photo-drag')
     .averageTouches(true)
     .onStart((event) => {
-      if (zoom.get().scale > 1 || event.numberOfPointers > 1) dragMode.set('pan');
-      else dragMode.set(Math.abs(event.velocityX) >= Math.abs(event.velocityY) ? 'page' : 'dismiss');
+      dragMode.set(zoom.get().scale > 1 || event.numberOfPointers > 1 ? 'pan' : 'undecided');
     })
     .onChange((event) => {
+      const distance = Math.hypot(event.translationX, event.translationY);
+      if (dragMode.get() === 'undecided' && distance > AXIS_LOCK_DISTANCE) {
+        dragMode.set(Math.abs(event.translationX) > Math.abs(event.translationY) ? 'page' : 'dismiss');
+      }
       if (dragMode.get() === 'page') {
         pagePosition.set(index - event.translationX / viewport.width);
       } else if (dragMode.get() === 'dismiss') {
         dismissOffset.set(event.translationY);
-      } else {
+      } else if (dragMode.get() === 'pan') {
         const { scale, x, y } = zoom.get();
         zoom.set(constrainZoom({ scale, x: x + event.changeX, y: y + event.changeY }, photoSize, viewport));
       }
