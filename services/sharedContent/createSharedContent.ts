@@ -1,6 +1,57 @@
-// OWNER: editor
-import type { SharedContent } from './types';
+import { addEventListener, getLinkingURL } from 'expo-linking';
+import { getShareExtensionKey, parseShareIntent, ShareIntentModule } from 'expo-share-intent';
+import { AppState, Platform } from 'react-native';
 
+import { deleteTemporaryCopy } from '@/services/files/deleteTemporaryCopy';
+
+import { createShareQueue, EMPTY_SHARE } from './createShareQueue';
+import type { IncomingShare, SharedContent } from './types';
+
+/** The iOS share extension opens the app with `volvelle://dataUrl=<key>#<type>`. */
+const SHARE_URL_MARKER = '://dataUrl=';
+
+function parseShare(nativeValue: string): IncomingShare {
+  const { text, meta, files } = parseShareIntent(nativeValue, {});
+  const imageFiles = (files ?? []).filter((file) => file.mimeType.startsWith('image/'));
+  const otherFiles = (files ?? []).filter((file) => !imageFiles.includes(file));
+  for (const { path } of otherFiles) deleteTemporaryCopy(path);
+  return {
+    title: meta?.title ?? '',
+    text: text ?? '',
+    images: imageFiles.map(({ path }) => ({ uri: path, release: () => deleteTemporaryCopy(path) })),
+    unsupportedFileCount: otherFiles.length,
+  };
+}
+
+/** Starts listening at once: Android reports a share to a running app as an event and does not store it. */
 export function createSharedContent(): SharedContent {
-  return {};
+  const queue = createShareQueue();
+  let lastRead: Promise<unknown> = Promise.resolve();
+
+  /** Makes the module emit its stored share. Reads are serialized, so the share is cleared before the next one. */
+  function readStoredShare(url: string): void {
+    lastRead = lastRead
+      .then(() => ShareIntentModule?.getShareIntent(url))
+      .catch(() => queue.enqueue(EMPTY_SHARE));
+  }
+
+  function handleUrl(url: string | null): void {
+    if (url?.includes(SHARE_URL_MARKER)) readStoredShare(url);
+  }
+
+  ShareIntentModule?.addListener('onChange', ({ value }) => {
+    void ShareIntentModule?.clearShareIntent(getShareExtensionKey());
+    queue.enqueue(parseShare(value));
+  });
+  ShareIntentModule?.addListener('onError', () => queue.enqueue(EMPTY_SHARE));
+
+  if (Platform.OS === 'ios') {
+    handleUrl(getLinkingURL());
+    addEventListener('url', ({ url }) => handleUrl(url));
+  } else {
+    readStoredShare('');
+    // A share can create a new activity while the JavaScript runtime is still alive.
+    AppState.addEventListener('change', (state) => state === 'active' && readStoredShare(''));
+  }
+  return { subscribe: queue.subscribe };
 }

@@ -1,6 +1,7 @@
-// OWNER: editor
-import type { SharedContent } from '@/services/sharedContent/types';
+import { createShareQueue, EMPTY_SHARE } from '@/services/sharedContent/createShareQueue';
+import type { IncomingShare } from '@/services/sharedContent/types';
 
-export function createFakeSharedContent(): SharedContent {
-  return {};
+export function createFakeSharedContent() {
+  const { enqueue, subscribe } = createShareQueue();
+  return { subscribe, sendShare: (fields: Partial<IncomingShare>) => enqueue({ ...EMPTY_SHARE, ...fields }) };
 }

@@ -1,7 +1,79 @@
-// OWNER: editor
-import type { ReactNode } from 'react';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-/** Mounted beside the navigator once onboarding is complete. */
+import { Sheet } from '@/components/layout/Sheet';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { LoadingState } from '@/components/ui/LoadingState';
+import { Text } from '@/components/ui/Text';
+import { useOmissionMessage } from '@/hooks/useOmissionMessage';
+import { useServices } from '@/hooks/useServices';
+import { createThemedStyles } from '@/hooks/useTheme';
+import type { IncomingShare } from '@/services/sharedContent/types';
+import { importShare } from '@/store/draftWrites';
+import { useAppDispatch } from '@/store/hooks';
+import { hasContent } from '@/utils/drafts';
+import { toOperationError } from '@/utils/errors';
+
+/** Opens each incoming share in an Editor of its own. Mounted beside the navigator once onboarding is complete. */
 export function SharedContentHandler(): ReactNode {
-  return null;
+  const { t } = useTranslation(['editor', 'common']);
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const { sharedContent } = useServices();
+  const getOmissionMessage = useOmissionMessage();
+  const [pendingCount, setPendingCount] = useState(0);
+  const [failure, setFailure] = useState({ isVisible: false, message: '' });
+
+  const showFailure = (message: string): void => setFailure({ isVisible: true, message });
+  const hideFailure = (): void => setFailure({ ...failure, isVisible: false });
+
+  const openShare = useEffectEvent(async (share: IncomingShare) => {
+    setPendingCount((count) => count + 1);
+    try {
+      const draft = await dispatch(importShare(share));
+      if (hasContent(draft)) navigation.dispatch(StackActions.push('Editor', { draftId: draft.id }));
+      else showFailure(getOmissionMessage(draft.omissions) || t('share.unreadable'));
+    } catch (error) {
+      showFailure(t(`common:errors.${toOperationError(error).code}`));
+    }
+    setPendingCount((count) => count - 1);
+  });
+
+  useEffect(() => sharedContent.subscribe((share) => void openShare(share)), [sharedContent]);
+
+  return (
+    <>
+      {pendingCount > 0 && (
+        <View style={styles.overlay}>
+          <Card>
+            <LoadingState message={t('share.importing')} />
+          </Card>
+        </View>
+      )}
+      <Sheet
+        isVisible={failure.isVisible}
+        onClose={hideFailure}
+        title={t('share.failedTitle')}
+        footer={<Button label={t('share.acknowledge')} onPress={hideFailure} />}
+      >
+        <Text variant="note" tone="secondary">
+          {failure.message}
+        </Text>
+      </Sheet>
+    </>
+  );
 }
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  overlay: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.scrim,
+  },
+}));

@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DeleteMemorySheet } from '@/components/shared/DeleteMemorySheet';
+import { Button } from '@/components/ui/Button';
+import type { RootScreenProps, RootStackParamList } from '@/types/navigation';
+
+import type { DraftController } from './useDraft';
+
+interface DeleteMemoryButtonProps {
+  memoryId: string;
+  controller: DraftController;
+}
+
+export function DeleteMemoryButton({ memoryId, controller }: DeleteMemoryButtonProps): ReactNode {
+  const { t } = useTranslation('common');
+  const navigation = useNavigation<RootScreenProps<'Editor'>['navigation']>();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  /** Also closes the deleted memory's detail screen. The stored draft stays, so Undo restores unsaved changes. */
+  function closeEditor(): void {
+    void controller.consumeDraft(async () => {
+      const previousRoute = navigation.getState().routes.at(-2);
+      const isOverDetail =
+        previousRoute?.name === 'MemoryDetail' &&
+        (previousRoute.params as RootStackParamList['MemoryDetail']).memoryId === memoryId;
+      navigation.pop(isOverDetail ? 2 : 1);
+      return true;
+    });
+  }
+
+  return (
+    <>
+      <Button
+        variant="text"
+        icon="trash-2"
+        label={t('actions.delete')}
+        onPress={() => setIsConfirming(true)}
+      />
+      <DeleteMemorySheet
+        memoryId={memoryId}
+        isVisible={isConfirming}
+        onClose={() => setIsConfirming(false)}
+        onDeleted={closeEditor}
+      />
+    </>
+  );
+}

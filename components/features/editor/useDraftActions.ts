@@ -1,0 +1,109 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { showToast } from '@/components/ui/Toast';
+import { MAX_NOTE_LENGTH, MAX_PHOTO_COUNT, MAX_TITLE_LENGTH } from '@/constants/limits';
+import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useHaptics } from '@/hooks/useHaptics';
+import { usePaywall } from '@/hooks/usePaywall';
+import { useToday } from '@/hooks/useToday';
+import {
+  useCommitDraftMutation,
+  useDiscardDraftMutation,
+  useMoveDraftIntoMemoryMutation,
+} from '@/store/api/draftEndpoints';
+import type { Draft } from '@/types/drafts';
+import type { MemoryDetails } from '@/types/journal';
+import { findDraftError, hasContent } from '@/utils/drafts';
+
+import type { DraftController } from './useDraft';
+
+const LIMITS = { titleLimit: MAX_TITLE_LENGTH, noteLimit: MAX_NOTE_LENGTH, photoLimit: MAX_PHOTO_COUNT };
+
+interface DraftActions {
+  isSaving: boolean;
+  /** Why the last action failed. The next edit clears it. */
+  failureMessage: string | null;
+  saveDraft(): void;
+  /** Discards the draft, then shows the stored memory or a blank form. */
+  discardDraft(): void;
+  /** Moves the draft's content into the memory `memoryId` and opens that. */
+  addToMemory(memoryId: string): void;
+}
+
+export function useDraftActions(
+  { draft: currentDraft, consumeDraft }: DraftController,
+  memory: MemoryDetails | null,
+  onOpenSession: (id?: string) => void,
+): DraftActions {
+  const { t } = useTranslation('editor');
+  const navigation = useNavigation();
+  const haptics = useHaptics();
+  const today = useToday();
+  const { formatDate } = useDateFormatter();
+  const { openPaywall } = usePaywall();
+  const [commit, { isLoading: isSaving }] = useCommitDraftMutation();
+  const [discard] = useDiscardDraftMutation();
+  const [moveIntoMemory] = useMoveDraftIntoMemoryMutation();
+  const [failure, setFailure] = useState<{ draft: Draft; message: string } | null>(null);
+
+  function reportFailure(draft: Draft, message: string): false {
+    setFailure({ draft, message });
+    return false;
+  }
+
+  function reportWriteError(draft: Draft, error: { code?: string }): false {
+    return reportFailure(draft, t(error.code === 'storageFull' ? 'errors.storageFull' : 'errors.unknown'));
+  }
+
+  function announceNewMemory({ id, date }: Draft): void {
+    showToast({
+      message: t('saved', { date: formatDate(date) }),
+      tone: 'success',
+      action: { label: t('viewSaved'), onPress: () => navigation.navigate('MemoryDetail', { memoryId: id }) },
+    });
+  }
+
+  function saveDraft(): void {
+    void consumeDraft(async (draft) => {
+      const draftError = findDraftError(draft, memory, today);
+      if (draftError) return reportFailure(draft, t(`errors.${draftError}`, LIMITS));
+
+      setFailure(null);
+      Keyboard.dismiss();
+      const { data: outcome, error } = await commit(draft);
+      if (error) return reportWriteError(draft, error);
+      if (outcome === 'limitReached') {
+        openPaywall({ feature: 'unlimitedMemories', date: draft.date }, saveDraft);
+        return false;
+      }
+      haptics.play('success');
+      navigation.goBack();
+      if (!memory) announceNewMemory(draft);
+      return true;
+    });
+  }
+
+  function discardDraft(): void {
+    void consumeDraft(async (draft) => {
+      const { error } = await discard(draft.id);
+      if (error) return reportWriteError(draft, error);
+      onOpenSession(memory?.id);
+      return true;
+    });
+  }
+
+  function addToMemory(memoryId: string): void {
+    void consumeDraft(async (draft) => {
+      const error = hasContent(draft) && (await moveIntoMemory({ draft, memoryId })).error;
+      if (error) return reportWriteError(draft, error);
+      onOpenSession(memoryId);
+      return true;
+    });
+  }
+
+  const failureMessage = failure?.draft === currentDraft ? failure.message : null;
+  return { isSaving, failureMessage, saveDraft, discardDraft, addToMemory };
+}

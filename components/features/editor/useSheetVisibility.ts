@@ -1,0 +1,21 @@
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+
+interface SheetVisibility {
+  isVisible: boolean;
+  /** Dismisses the keyboard, which would cover the sheet. */
+  openSheet(): void;
+  closeSheet(): void;
+}
+
+export function useSheetVisibility(): SheetVisibility {
+  const [isVisible, setIsVisible] = useState(false);
+  return {
+    isVisible,
+    openSheet() {
+      Keyboard.dismiss();
+      setIsVisible(true);
+    },
+    closeSheet: () => setIsVisible(false),
+  };
+}

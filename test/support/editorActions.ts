@@ -1,0 +1,53 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { createDateFormatter } from '@/utils/dateFormatter';
+
+const { formatDate, monthNames } = createDateFormatter('en', 'US');
+
+export async function pressButton(name: string | RegExp) {
+  await fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+export function findEditorTitle() {
+  return screen.findByLabelText('Title');
+}
+
+/** Presses the add button of the current screen. */
+export async function openEditor() {
+  const addButtons = await screen.findAllByRole('button', { name: 'Add a memory' });
+  await fireEvent.press(addButtons.at(-1));
+  await findEditorTitle();
+}
+
+export async function chooseDate(date: string) {
+  const [year, month] = date.split('-');
+  await pressButton(/^Date: /);
+  await fireEvent.press(screen.getByRole('radio', { name: /^\d{4}$/ }));
+  await pressButton(year);
+  await pressButton(monthNames[Number(month) - 1]);
+  await pressButton(formatDate(date));
+}
+
+export async function fillEditor({ date, title, note }: { date?: string; title?: string; note?: string }) {
+  if (date) await chooseDate(date);
+  if (title !== undefined) await fireEvent.changeText(screen.getByLabelText('Title'), title);
+  if (note !== undefined) await fireEvent.changeText(screen.getByLabelText('Note'), note);
+}
+
+/** Adds what `services.photoPicker` returns. The caller waits for the result. */
+export async function pickPhotos(source: 'Choose from library' | 'Take a photo' = 'Choose from library') {
+  await pressButton('Add photos');
+  await pressButton(source);
+}
+
+export function waitForEditorToClose() {
+  return waitFor(() => expect(screen.queryByLabelText('Note')).toBeNull());
+}
+
+/** Opens the Editor, fills it in and presses Save. The Editor then closes, or the Paywall opens. */
+export async function saveMemory(fields: Parameters<typeof fillEditor>[0]) {
+  await openEditor();
+  await fillEditor(fields);
+  await pressButton('Save');
+  await waitForEditorToClose();
+}

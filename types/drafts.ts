@@ -1,0 +1,28 @@
+import type { LocalDate } from './dates';
+import type { MemoryDetails, MemoryInput, Photo } from './journal';
+
+export interface DraftPhoto extends Photo {
+  /** The camera's local date, kept until the user accepts or declines it as the memory's date. */
+  captureDate?: LocalDate;
+}
+
+/** Picked or shared items that did not reach the draft. For `oversizedText`, `count` is the text's length. */
+export interface Omission {
+  reason: 'photoLimit' | 'unreadablePhoto' | 'storageFull' | 'unsupportedFile' | 'oversizedText';
+  count: number;
+}
+
+/** Unsaved Editor content, which can exceed a memory's limits. `id` is the id of its memory. */
+export interface Draft extends MemoryInput {
+  photos: DraftPhoto[];
+  /** Shown until the user dismisses them. */
+  omissions: Omission[];
+}
+
+export interface EditorSession {
+  draft: Draft;
+  /** The stored memory that `draft` edits, or null for a new memory. */
+  memory: MemoryDetails | null;
+  /** True if `draft` was read from the drafts table. */
+  isDraftStored: boolean;
+}

@@ -1,0 +1,145 @@
+import { MAX_NOTE_LENGTH, MAX_PHOTO_COUNT, MAX_TITLE_LENGTH } from '@/constants/limits';
+import type { LocalDate } from '@/types/dates';
+import type { Draft, DraftPhoto } from '@/types/drafts';
+import type { MemoryDetails, MemorySummary } from '@/types/journal';
+
+import { getMonthDay } from './dates';
+import { countCodePoints } from './text';
+
+export type DraftError = 'titleTooLong' | 'noteTooLong' | 'tooManyPhotos' | 'futureDate';
+
+export function createBlankDraft(id: string, date: LocalDate): Draft {
+  const attachments = { photos: [], song: null, place: null };
+  return {
+    id,
+    date,
+    title: '',
+    note: '',
+    categoryId: null,
+    ...attachments,
+    baseVersion: null,
+    omissions: [],
+  };
+}
+
+export function createDraftFromMemory(memory: MemoryDetails): Draft {
+  const { id, date, title, note, categoryId, photos, song, place, changeId, ancestorIds } = memory;
+  const baseVersion = { changeId, ancestorIds };
+  return { id, date, title, note, categoryId, photos, song, place, baseVersion, omissions: [] };
+}
+
+/** Returns `draft` in the form that memory rows display. */
+export function summarizeDraft({
+  id,
+  date,
+  title,
+  note,
+  categoryId,
+  photos,
+  song,
+  place,
+}: Draft): MemorySummary {
+  const references = { categoryId, songId: song?.id ?? null, placeId: place?.id ?? null };
+  const defaults = {
+    sourceEventId: null,
+    isMuted: false,
+    continuationOfId: null,
+    createdAt: 0,
+    category: null,
+  };
+  return {
+    id,
+    date,
+    title,
+    excerpt: note,
+    kind: 'personal',
+    photos,
+    song,
+    place,
+    ...references,
+    ...defaults,
+  };
+}
+
+/** A date and a category alone are not content. */
+export function hasContent({ title, note, photos, song, place }: Draft): boolean {
+  return title.trim() !== '' || note.trim() !== '' || photos.length > 0 || song !== null || place !== null;
+}
+
+function serializeFields({
+  date,
+  title,
+  note,
+  categoryId,
+  photos,
+  song,
+  place,
+}: Draft | MemoryDetails): string {
+  return JSON.stringify([date, title, note, categoryId, photos.map((photo) => photo.id), song, place]);
+}
+
+/** Returns whether discarding `draft` would lose anything. `memory` is null for a new memory. */
+export function hasUnsavedChanges(draft: Draft, memory: MemoryDetails | null): boolean {
+  return memory ? serializeFields(draft) !== serializeFields(memory) : hasContent(draft);
+}
+
+/** Returns the first reason why `draft` cannot be saved, or null. */
+export function findDraftError(
+  draft: Draft,
+  memory: MemoryDetails | null,
+  today: LocalDate,
+): DraftError | null {
+  if (countCodePoints(draft.title) > MAX_TITLE_LENGTH) return 'titleTooLong';
+  if (countCodePoints(draft.note) > MAX_NOTE_LENGTH) return 'noteTooLong';
+  if (draft.photos.length > MAX_PHOTO_COUNT) return 'tooManyPhotos';
+  return draft.date > today && draft.date !== memory?.date ? 'futureDate' : null;
+}
+
+/** Returns the first of `drafts` that is a new memory and, if `presetDate` is given, has its month-day. */
+export function findResumableDraft(drafts: Draft[], presetDate?: LocalDate): Draft | undefined {
+  return drafts.find(
+    (draft) => !draft.baseVersion && (!presetDate || getMonthDay(draft.date) === getMonthDay(presetDate)),
+  );
+}
+
+/** Returns the first photo's capture date that differs from the draft's date and is not after `today`. */
+export function findSuggestedDate({ date, photos }: Draft, today: LocalDate): LocalDate | undefined {
+  return photos
+    .map((photo) => photo.captureDate)
+    .find((captureDate) => captureDate !== undefined && captureDate !== date && captureDate <= today);
+}
+
+export function clearCaptureDates(photos: DraftPhoto[]): DraftPhoto[] {
+  return photos.map(({ id, width, height, sha256 }) => ({ id, width, height, sha256 }));
+}
+
+function joinNonBlank(parts: (string | null | undefined | false)[], separator: string): string {
+  return parts.filter((part) => part && part.trim() !== '').join(separator);
+}
+
+/** Appends `source` to `target`. A title, song or place that `target` already has goes into the note as text. */
+export function mergeDrafts(target: Draft, source: Draft): Draft {
+  const { title, song, place } = source;
+  const addition = joinNonBlank(
+    [
+      target.title !== '' && target.title !== title && title,
+      source.note,
+      song &&
+        target.song &&
+        target.song.id !== song.id &&
+        joinNonBlank([song.title, song.artist, song.url], ' · '),
+      place && target.place && target.place.id !== place.id && joinNonBlank([place.name, place.region], ', '),
+    ],
+    '\n',
+  );
+  return {
+    ...target,
+    title: target.title || title,
+    note: joinNonBlank([target.note, addition], '\n\n'),
+    categoryId: target.categoryId ?? source.categoryId,
+    photos: [...target.photos, ...clearCaptureDates(source.photos)],
+    song: target.song ?? song,
+    place: target.place ?? place,
+    omissions: [...target.omissions, ...source.omissions],
+  };
+}
