@@ -26,7 +26,8 @@ export function createQueryFn<Argument, Result>(
   return async (argument, { extra, dispatch, getState }) => {
     try {
       const context = { services: extra, dispatch, getState } as EndpointContext;
-      return { data: await operation(argument, context) };
+      // RTK Query reports undefined data as an error, so an operation without a result gives null.
+      return { data: ((await operation(argument, context)) ?? null) as Result };
     } catch (error) {
       return { error: toOperationError(error) };
     }
