@@ -1,4 +1,4 @@
-import { Children, Fragment, isValidElement, type ReactNode } from 'react';
+import { Children, isValidElement, type ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { radii, spacing } from '@/constants/theme';
@@ -32,12 +32,16 @@ export function SectionGroup({
         </Text>
       )}
       <Card variant={variant} borderRadius={radii.group} style={styles.card}>
-        {rows.map((row, index) => (
-          <Fragment key={row.key}>
-            {index > 0 && <Separator style={styles.separator} />}
-            {row}
-          </Fragment>
-        ))}
+        <View style={styles.clip}>
+          <View style={styles.rows}>
+            {rows.map((row) => (
+              <View key={row.key} style={styles.clip}>
+                {row}
+                <Separator style={styles.separator} />
+              </View>
+            ))}
+          </View>
+        </View>
       </Card>
       {footer !== undefined && (
         <Text variant="caption" tone="secondary" style={styles.text}>
@@ -52,5 +56,8 @@ const styles = StyleSheet.create({
   section: { gap: spacing.sm },
   text: { paddingHorizontal: spacing.card },
   card: { padding: 0 },
-  separator: { marginHorizontal: spacing.card },
+  // Each row has a separator at its top. Clipping hides the first one, and that of a row that renders nothing.
+  clip: { overflow: 'hidden' },
+  rows: { marginTop: -1 },
+  separator: { position: 'absolute', top: 0, left: spacing.card, right: spacing.card, pointerEvents: 'none' },
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useTheme } from '@/hooks/useTheme';
 
 import { Icon, type IconName } from './Icon';
@@ -88,18 +89,24 @@ function SectionRowContent({
   hasChevron = Boolean(onPress) && !isDestructive && !trailing && isSelected === undefined,
 }: SectionRowProps): ReactNode {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   return (
     <>
       {leading ?? (icon && <Icon name={icon} tone={isDestructive ? 'accent' : 'secondary'} />)}
       <View style={styles.texts}>
         <Text tone={isDestructive ? 'accent' : 'primary'}>{title}</Text>
+        {value && isLargeText ? (
+          <Text variant="subtitle" tone="secondary">
+            {value}
+          </Text>
+        ) : null}
         {subtitle ? (
           <Text variant="caption" tone={subtitleTone}>
             {subtitle}
           </Text>
         ) : null}
       </View>
-      {value ? (
+      {value && !isLargeText ? (
         <Text variant="subtitle" tone="secondary" align="right" style={styles.value}>
           {value}
         </Text>

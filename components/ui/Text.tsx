@@ -6,7 +6,7 @@ import { type TextVariant, typography } from '@/constants/typography';
 import { type Tone, useToneColor } from './tones';
 
 const MAX_FONT_SCALE = 2;
-const MAX_TITLE_FONT_SCALE = 1.5;
+const MAX_TITLE_FONT_SCALE = 1.3;
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;

@@ -1,20 +1,19 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { YearsAgoBadge } from '@/components/shared/YearsAgoBadge';
 import { Text } from '@/components/ui/Text';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { createThemedStyles } from '@/hooks/useTheme';
 import type { LocalDate } from '@/types/dates';
 import { getMonthDay, getYear, LEAP_DAY } from '@/utils/dates';
 
-const MAX_WEEKDAY_FONT_SCALE = 1.15;
-
 export function YearHeader({ date }: { date: LocalDate }): ReactNode {
   const styles = useStyles();
   const { formatWeekday } = useDateFormatter();
-  const { fontScale } = useWindowDimensions();
-  const hasRoomForWeekday = fontScale <= MAX_WEEKDAY_FONT_SCALE && getMonthDay(date) !== LEAP_DAY;
+  const isLargeText = useIsLargeText();
+  const hasRoomForWeekday = !isLargeText && getMonthDay(date) !== LEAP_DAY;
   return (
     <View testID={`year-header-${date}`} style={styles.header}>
       <Text role="heading" variant="heading">
