@@ -119,6 +119,18 @@ describe('changing the day', () => {
   });
 });
 
+test.each([
+  ['06-14', 'June 14, 2027'],
+  ['12-25', 'December 25, 2026'],
+  ['02-29', 'February 29, 2024'],
+])('the add button on %s opens the Editor on %s', async (monthDay, expectedDate) => {
+  await renderApplication({ today: '2027-06-14', path: `day/${monthDay}` });
+
+  await pressButton(/^Add a memory on/);
+
+  expect(await screen.findByText(expectedDate)).toBeOnTheScreen();
+});
+
 describe('a muted memory', () => {
   const options = { memories: [buildMemory({ title: 'The hospital', isMuted: true })], path: 'day/06-14' };
 

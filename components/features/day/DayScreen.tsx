@@ -43,8 +43,13 @@ export function DayScreen({ navigation, route }: RootScreenProps<'Day'>): ReactN
   } = useGetDayMemoriesQuery({ monthDay, year: getYear(today) });
   const title = formatMonthDay(monthDay);
   const subtitle = useDaySubtitle(memories ?? []);
-  const swipe = useDaySwipe((dayCount) => showDay(shiftMonthDay(monthDay, dayCount)));
 
+  function showDay(nextMonthDay: MonthDay): void {
+    navigation.setParams({ monthDay: nextMonthDay });
+    AccessibilityInfo.announceForAccessibility(formatMonthDay(nextMonthDay));
+  }
+
+  const swipe = useDaySwipe((dayCount) => showDay(shiftMonthDay(monthDay, dayCount)));
   const header = useCollapsingHeader({
     title,
     onBack: navigation.goBack,
@@ -54,11 +59,6 @@ export function DayScreen({ navigation, route }: RootScreenProps<'Day'>): ReactN
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [monthDay]);
-
-  function showDay(nextMonthDay: MonthDay): void {
-    navigation.setParams({ monthDay: nextMonthDay });
-    AccessibilityInfo.announceForAccessibility(formatMonthDay(nextMonthDay));
-  }
 
   function addMemory(): void {
     navigation.navigate('Editor', { date: getMostRecentOccurrence(monthDay, today) });
