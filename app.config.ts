@@ -79,6 +79,22 @@ const config: ExpoConfig = {
       { calendarPermission: enPrompts.NSCalendarsFullAccessUsageDescription, remindersPermission: false },
     ],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: '#A8341C' }],
+    // Follows expo-widgets, or the app group entitlement is duplicated.
+    [
+      'expo-share-intent',
+      {
+        iosActivationRules: {
+          NSExtensionActivationSupportsText: true,
+          NSExtensionActivationSupportsWebURLWithMaxCount: 1,
+          NSExtensionActivationSupportsWebPageWithMaxCount: 1,
+          // Above the photo limit, so that the app can explain the limit instead of missing from the share sheet.
+          NSExtensionActivationSupportsImageWithMaxCount: 50,
+        },
+        androidIntentFilters: ['text/*', 'image/*'],
+        androidMultiIntentFilters: ['image/*'],
+      },
+    ],
+    './plugins/withShareReplayGuard',
   ],
 };
 

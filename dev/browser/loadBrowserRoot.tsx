@@ -36,6 +36,9 @@ export async function loadBrowserRoot(): Promise<ComponentType> {
   // Browser tests and the console change switches without a reload.
   Object.assign(window, { setSwitches });
 
+  // A multiline input grows with its text on a phone, and a textarea does not.
+  document.head.insertAdjacentHTML('beforeend', '<style>textarea { field-sizing: content; }</style>');
+
   const isWideWindow = window.parent === window && window.innerWidth >= MIN_FRAMED_WIDTH;
   return isWideWindow ? PreviewFrame : PreviewApplication;
 }

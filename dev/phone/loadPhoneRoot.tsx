@@ -10,12 +10,14 @@ import type { Services } from '@/services/types';
 
 import { DeveloperPanel } from '../DeveloperPanel';
 import { loadDevelopmentServices } from '../loadDevelopmentServices';
+import { createSharedContentStandIn } from '../standIns/createSharedContentStandIn';
 import { loadSwitches } from '../switches';
 
 function loadServices(): Promise<Services> {
-  return loadDevelopmentServices(async (journalName) =>
-    createPhoneServices(await openJournalStorage(journalName)),
-  );
+  return loadDevelopmentServices(async (journalName) => {
+    const services = createPhoneServices(await openJournalStorage(journalName));
+    return { ...services, sharedContent: createSharedContentStandIn(services.sharedContent) };
+  });
 }
 
 /** The developer panel opens from the development menu, as a page of its own. */
