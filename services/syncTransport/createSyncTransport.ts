@@ -1,6 +1,17 @@
-// OWNER: sync
 import type { SyncTransport } from './types';
 
 export function createSyncTransport(): SyncTransport {
-  return {};
+  return {
+    defaultServerUrl: null,
+    allowsHttp: false,
+    // Following a redirect would send the journal to a host that the user did not enter.
+    fetch: (request) => fetch(request, { redirect: 'manual', credentials: 'omit' }),
+    openSocket(url, { onOpen, onMessage, onClose }) {
+      const socket = new WebSocket(url);
+      socket.onopen = onOpen;
+      socket.onmessage = (event) => onMessage(String(event.data));
+      socket.onclose = onClose;
+      return socket;
+    },
+  };
 }

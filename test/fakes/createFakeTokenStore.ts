@@ -1,6 +1,10 @@
-// OWNER: sync
 import type { TokenStore } from '@/services/tokenStore/types';
 
 export function createFakeTokenStore(): TokenStore {
-  return {};
+  let storedSession = null;
+  return {
+    getSession: async () => storedSession,
+    saveSession: async (session) => void (storedSession = session),
+    deleteSession: async () => void (storedSession = null),
+  };
 }

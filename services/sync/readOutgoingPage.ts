@@ -1,0 +1,37 @@
+import type { SqlExecutor } from '@/services/database/types';
+import type { SyncRecord } from '@/types/sync';
+
+import { convertRowToRecord, SYNCED_TABLES } from './records';
+
+const MAX_PAGE_RECORD_COUNT = 500;
+/** The server's 4 MiB, less room for the request's other fields. */
+const MAX_PAGE_BYTES = 4_000_000;
+const MAX_BYTES_PER_CODE_UNIT = 3;
+
+export interface OutgoingPage {
+  records: SyncRecord[];
+  /** True if more dirty rows may follow. */
+  isFull: boolean;
+}
+
+/** Returns the next dirty rows that fit in one request, without those that the server rejected. */
+export async function readOutgoingPage(executor: SqlExecutor): Promise<OutgoingPage> {
+  const records: SyncRecord[] = [];
+  let maxByteCount = 0;
+  for (const [type, table] of SYNCED_TABLES) {
+    const rows = await table.select(
+      executor,
+      `WHERE isDirty = 1 AND (id, changeId) NOT IN (SELECT id, changeId FROM rejectedChanges WHERE type = ?)
+       LIMIT ?`,
+      [type, MAX_PAGE_RECORD_COUNT - records.length],
+    );
+    for (const row of rows) {
+      const record = convertRowToRecord(type, row);
+      maxByteCount += JSON.stringify(record).length * MAX_BYTES_PER_CODE_UNIT;
+      if (maxByteCount > MAX_PAGE_BYTES && records.length > 0) return { records, isFull: true };
+      records.push(record);
+    }
+    if (records.length === MAX_PAGE_RECORD_COUNT) return { records, isFull: true };
+  }
+  return { records, isFull: false };
+}
