@@ -4,6 +4,7 @@ import { journalApi } from './api/journalApi';
 import { appLockSlice } from './slices/appLock/appLockSlice';
 import { calendarSyncSlice } from './slices/calendarSync/calendarSyncSlice';
 import { entitlementSlice } from './slices/entitlement/entitlementSlice';
+import { remindersSlice } from './slices/reminders/remindersSlice';
 import { sessionSlice } from './slices/session/sessionSlice';
 import { settingsSlice } from './slices/settings/settingsSlice';
 import { shuffleSlice } from './slices/shuffle/shuffleSlice';
@@ -15,6 +16,7 @@ export const rootReducer = combineSlices(
   appLockSlice,
   calendarSyncSlice,
   entitlementSlice,
+  remindersSlice,
   sessionSlice,
   settingsSlice,
   shuffleSlice,
