@@ -1,6 +1,6 @@
-// OWNER: surfaces
 import type { Widgets } from '@/services/widgets/types';
 
+/** A browser has no Home Screen. The Widgets screen previews the same tiles. */
 export function createWidgetsStandIn(): Widgets {
-  return {};
+  return { publishEntries: async () => undefined };
 }

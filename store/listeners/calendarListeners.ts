@@ -1,4 +1,20 @@
-// OWNER: surfaces
-import type { StartListening } from '../types';
+import { isAnyOf } from '@reduxjs/toolkit';
 
-export function registerCalendarListeners(_startListening: StartListening): void {}
+import { coalesceRuns } from '@/utils/coalesceRuns';
+
+import { applicationResumed, applicationStarted, journalChanged } from '../actions';
+import { reconcileCalendar, selectIsCalendarSyncActive } from '../slices/calendarSync/reconcileCalendar';
+import type { AppDispatch, StartListening } from '../types';
+
+const isReconcileTrigger = isAnyOf(applicationStarted, applicationResumed, journalChanged);
+
+export function registerCalendarListeners(startListening: StartListening): void {
+  const requestReconciliation = coalesceRuns((dispatch: AppDispatch) => dispatch(reconcileCalendar()));
+
+  startListening({
+    predicate: (action, state, previousState) =>
+      selectIsCalendarSyncActive(state) &&
+      (isReconcileTrigger(action) || !selectIsCalendarSyncActive(previousState)),
+    effect: (_action, { dispatch }) => requestReconciliation(dispatch),
+  });
+}

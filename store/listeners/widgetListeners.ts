@@ -1,4 +1,44 @@
-// OWNER: surfaces
-import type { StartListening } from '../types';
+import { isAnyOf } from '@reduxjs/toolkit';
 
-export function registerWidgetListeners(_startListening: StartListening): void {}
+import { getWidgetMemories } from '@/services/database/widgetQueries';
+import { coalesceRuns } from '@/utils/coalesceRuns';
+import { getLocalDate } from '@/utils/dates';
+import { buildWidgetEntries, WIDGET_DAY_COUNT } from '@/utils/widgetEntries';
+
+import { applicationResumed, applicationStarted, journalChanged } from '../actions';
+import { entitlementChanged } from '../slices/entitlement/entitlementSlice';
+import { todayChanged } from '../slices/today/todaySlice';
+import type { AppDispatch, AppThunk, StartListening } from '../types';
+
+const isRefreshTrigger = isAnyOf(
+  applicationStarted,
+  applicationResumed,
+  journalChanged,
+  todayChanged,
+  entitlementChanged,
+);
+
+function refreshWidgets(): AppThunk<Promise<void>> {
+  return async (_dispatch, getState, { clock, database, photos, widgets }) => {
+    const now = clock.now();
+    const timeZone = clock.getTimeZone();
+    const { entitlement, isPremium } = getState().entitlement;
+    const isAppLockEnabled = getState().settings.appLockEnabled;
+    const memories =
+      isPremium && !isAppLockEnabled
+        ? await getWidgetMemories(database, getLocalDate(now, timeZone), WIDGET_DAY_COUNT)
+        : [];
+    const entries = buildWidgetEntries({ memories, entitlement, isAppLockEnabled, now, timeZone });
+    await widgets.publishEntries(entries, photos.getPhotoUri);
+  };
+}
+
+export function registerWidgetListeners(startListening: StartListening): void {
+  const requestRefresh = coalesceRuns((dispatch: AppDispatch) => dispatch(refreshWidgets()));
+
+  startListening({
+    predicate: (action, state, previousState) =>
+      isRefreshTrigger(action) || state.settings.appLockEnabled !== previousState.settings.appLockEnabled,
+    effect: (_action, { dispatch }) => requestRefresh(dispatch),
+  });
+}

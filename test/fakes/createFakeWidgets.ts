@@ -1,6 +1,9 @@
-// OWNER: surfaces
-import type { Widgets } from '@/services/widgets/types';
+import type { WidgetEntry } from '@/types/widgets';
 
-export function createFakeWidgets(): Widgets {
-  return {};
+export function createFakeWidgets() {
+  let publishedEntries: WidgetEntry[] = [];
+  return {
+    getEntries: () => publishedEntries,
+    publishEntries: jest.fn(async (entries: WidgetEntry[]) => void (publishedEntries = entries)),
+  };
 }

@@ -2,11 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 
+import { useOpenUrl } from '@/components/shared/useOpenUrl';
 import { Button } from '@/components/ui/Button';
 import { Medallion } from '@/components/ui/Medallion';
 import { Text } from '@/components/ui/Text';
-import { showToast } from '@/components/ui/Toast';
-import { useServices } from '@/hooks/useServices';
 import { useSubscriptionSummary } from '@/hooks/useSubscriptionSummary';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { useAppSelector } from '@/store/hooks';
@@ -27,15 +26,9 @@ interface MemberPageProps {
 export function MemberPage({ isNewMember, onClose }: MemberPageProps): ReactNode {
   const { t } = useTranslation(['premium', 'common']);
   const styles = useStyles();
-  const { links } = useServices();
+  const openUrl = useOpenUrl();
   const summary = useSubscriptionSummary();
   const isSubscription = useAppSelector((state) => state.entitlement.status !== 'lifetime');
-
-  function openSubscriptionSettings(): void {
-    links
-      .openUrl(SUBSCRIPTION_SETTINGS_URL)
-      .catch(() => showToast({ message: t('member.manageFailed'), tone: 'error' }));
-  }
 
   const footer = (
     <View style={!isSubscription && styles.singleAction}>
@@ -45,7 +38,7 @@ export function MemberPage({ isNewMember, onClose }: MemberPageProps): ReactNode
           variant="text"
           tone="inverseSecondary"
           label={t('member.manage')}
-          onPress={openSubscriptionSettings}
+          onPress={() => openUrl(SUBSCRIPTION_SETTINGS_URL)}
           style={styles.manage}
         />
       )}

@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { TactilePressable } from '@/components/ui/TactilePressable';
 import { Text } from '@/components/ui/Text';
 import { createThemedStyles } from '@/hooks/useTheme';
 import type { Offer, Product } from '@/types/premium';
+
+import { useIsShortScreen } from './useIsShortScreen';
 
 const PLACEHOLDER_COUNT = 3;
 
@@ -17,11 +19,22 @@ interface OfferListProps {
   onSelect: (product: Product) => void;
 }
 
+/** On a short screen the offers stand side by side, so that they fit above the button with the features. */
+function useIsColumnLayout(): boolean {
+  const { fontScale } = useWindowDimensions();
+  return useIsShortScreen() && fontScale <= 1;
+}
+
 export function OfferList({ offers, selectedProduct, isDisabled, onSelect }: OfferListProps): ReactNode {
   const { t } = useTranslation('premium');
   const styles = useStyles();
+  const isColumnLayout = useIsColumnLayout();
   return (
-    <View role="radiogroup" aria-label={t('offers.label')} style={styles.list}>
+    <View
+      role="radiogroup"
+      aria-label={t('offers.label')}
+      style={[styles.list, isColumnLayout && styles.columns]}
+    >
       {offers.map(({ product, price, weeklyPrice }) => {
         const isSelected = product === selectedProduct;
         const tone = isSelected ? 'onBrass' : 'inverse';
@@ -36,14 +49,27 @@ export function OfferList({ offers, selectedProduct, isDisabled, onSelect }: Off
             aria-checked={isSelected}
             disabled={isDisabled}
             onPress={() => onSelect(product)}
-            style={[styles.offer, isSelected ? styles.selected : isDisabled && styles.disabled]}
+            style={[
+              styles.offer,
+              isColumnLayout && styles.column,
+              isSelected ? styles.selected : isDisabled && styles.disabled,
+            ]}
           >
-            <Icon name={isSelected ? 'check-circle' : 'circle'} tone={tone} />
-            <View style={styles.texts}>
-              <Text variant="cardTitle" tone={tone}>
+            {!isColumnLayout && <Icon name={isSelected ? 'check-circle' : 'circle'} tone={tone} />}
+            <View style={isColumnLayout ? styles.columnTexts : styles.texts}>
+              <Text
+                variant={isColumnLayout ? 'compactButton' : 'cardTitle'}
+                tone={tone}
+                numberOfLines={isColumnLayout ? 1 : undefined}
+                adjustsFontSizeToFit={isColumnLayout}
+              >
                 {name}
               </Text>
-              <Text variant="caption" tone={isSelected ? 'onPrint' : 'inverseSecondary'}>
+              <Text
+                variant="caption"
+                tone={isSelected ? 'onPrint' : 'inverseSecondary'}
+                align={isColumnLayout ? 'center' : undefined}
+              >
                 {detail}
               </Text>
             </View>
@@ -61,14 +87,19 @@ export function OfferList({ offers, selectedProduct, isDisabled, onSelect }: Off
 export function OfferListPlaceholder(): ReactNode {
   const { t } = useTranslation('premium');
   const styles = useStyles();
+  const isColumnLayout = useIsColumnLayout();
   return (
-    <View accessible role="progressbar" aria-label={t('offers.loading')} style={styles.list}>
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t('offers.loading')}
+      style={[styles.list, isColumnLayout && styles.columns]}
+    >
       {Array.from({ length: PLACEHOLDER_COUNT }, (_, index) => (
-        <View key={index} style={[styles.offer, styles.disabled]}>
-          <Icon name="circle" tone="inverseSecondary" />
-          <View style={[styles.texts, styles.bars]}>
-            <View style={[styles.bar, { width: 84 }]} />
-            <View style={[styles.bar, { width: 124, height: 8 }]} />
+        <View key={index} style={[styles.offer, isColumnLayout && styles.column, styles.disabled]}>
+          <View style={[isColumnLayout ? styles.columnTexts : styles.texts, styles.bars]}>
+            <View style={[styles.bar, { width: 64 }]} />
+            <View style={[styles.bar, { width: 84, height: 8 }]} />
           </View>
           <View style={[styles.bar, { width: 52 }]} />
         </View>
@@ -91,6 +122,16 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     borderColor: colors.enamelBorder,
     backgroundColor: colors.enamelInset,
   },
+  columns: { flexDirection: 'row' },
+  column: {
+    flex: 1,
+    minHeight: 78,
+    flexDirection: 'column',
+    justifyContent: 'space-between',
+    gap: 0,
+    paddingHorizontal: 2,
+  },
+  columnTexts: { alignItems: 'center' },
   selected: {
     borderColor: colors.highlight,
     backgroundColor: colors.textInverse,

@@ -13,7 +13,6 @@ import { EnamelNotice } from './EnamelNotice';
 import { FeatureList } from './FeatureList';
 import { OfferList, OfferListPlaceholder } from './OfferList';
 import { PaywallLayout } from './PaywallLayout';
-import { useIsShortScreen } from './useIsShortScreen';
 import type { PurchaseFlow } from './usePurchaseFlow';
 
 interface OfferPageProps {
@@ -26,7 +25,6 @@ interface OfferPageProps {
 export function OfferPage({ feature, date, flow, onClose }: OfferPageProps): ReactNode {
   const { t } = useTranslation('premium');
   const { formatDate } = useDateFormatter();
-  const isShortScreen = useIsShortScreen();
   const isLapsed = useAppSelector((state) => state.entitlement.status === 'lapsed');
   const { data: offers = [], isFetching, isError, refetch } = useGetOffersQuery();
   const [preferredProduct, setPreferredProduct] = useState<Product>('yearly');
@@ -106,10 +104,8 @@ export function OfferPage({ feature, date, flow, onClose }: OfferPageProps): Rea
       footer={footer}
       onClose={onClose}
     >
-      {/* A short screen has room for one of the two, and the prices must be seen before the button. */}
-      {isShortScreen && renderOffers()}
       <FeatureList highlightedFeature={feature} />
-      {!isShortScreen && renderOffers()}
+      {renderOffers()}
     </PaywallLayout>
   );
 }

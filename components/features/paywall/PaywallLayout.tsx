@@ -52,7 +52,7 @@ export function PaywallLayout({ title, message, onClose, footer, children }: Pay
             </Text>
           </View>
         </View>
-        <View style={styles.body}>{children}</View>
+        <View style={[styles.body, !isShortScreen && styles.spaciousBody]}>{children}</View>
       </ScrollView>
       <View style={styles.footer}>{footer}</View>
     </Screen>
@@ -60,11 +60,12 @@ export function PaywallLayout({ title, message, onClose, footer, children }: Pay
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, overflow: 'hidden', paddingBottom: spacing.md },
-  hero: { gap: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.lg },
+  content: { flexGrow: 1, overflow: 'hidden', paddingBottom: spacing.xs },
+  hero: { gap: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.md },
   heroTexts: { gap: 6, marginLeft: spacing.screen },
   dial: { position: 'absolute', top: spacing.sm, transform: [{ rotate: '-14deg' }], pointerEvents: 'none' },
-  body: { flexGrow: 1, gap: spacing.lg, paddingHorizontal: spacing.screen },
+  body: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.screen },
+  spaciousBody: { gap: spacing.screen, paddingTop: spacing.sm },
   footer: { gap: spacing.sm, paddingTop: spacing.sm, paddingHorizontal: spacing.screen },
   close: { marginLeft: spacing.screen },
 });

@@ -1,6 +1,86 @@
-// OWNER: surfaces
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, View } from 'react-native';
 
-export function WidgetsScreen(): ReactNode {
-  return null;
+import { ScrollScreen } from '@/components/layout/ScrollScreen';
+import { Notice } from '@/components/ui/Notice';
+import { SectionGroup } from '@/components/ui/SectionGroup';
+import { SectionRow } from '@/components/ui/SectionRow';
+import { spacing } from '@/constants/theme';
+import { usePaywall } from '@/hooks/usePaywall';
+import { useToday } from '@/hooks/useToday';
+import { useGetWidgetPreviewsQuery } from '@/store/api/widgetEndpoints';
+import { useAppSelector } from '@/store/hooks';
+import type { RootScreenProps } from '@/types/navigation';
+import { buildMessageTile } from '@/utils/widgetEntries';
+
+import { WidgetPreview } from './WidgetPreview';
+
+const STEPS = [
+  { key: 'hold', icon: 'smartphone' },
+  { key: 'open', icon: 'plus' },
+  { key: 'choose', icon: 'search' },
+] as const;
+
+export function WidgetsScreen({ navigation }: RootScreenProps<'Widgets'>): ReactNode {
+  const { t } = useTranslation('widgets');
+  const { isPremium, openPaywall } = usePaywall();
+  const isAppLockEnabled = useAppSelector((state) => state.settings.appLockEnabled);
+  const { data: tiles, isError, refetch } = useGetWidgetPreviewsQuery(useToday());
+  const platform = Platform.OS === 'android' ? 'android' : 'ios';
+  const isEmpty = tiles?.length === 0;
+
+  function renderNotice(): ReactNode {
+    if (isError) {
+      return (
+        <Notice
+          tone="error"
+          message={t('notices.failed')}
+          actionLabel={t('notices.retry')}
+          onAction={refetch}
+        />
+      );
+    }
+    if (!isPremium) {
+      const onAction = (): void => openPaywall({ feature: 'widgets' });
+      return (
+        <Notice
+          icon="lock"
+          message={t('notices.locked')}
+          actionLabel={t('notices.seePlans')}
+          onAction={onAction}
+        />
+      );
+    }
+    if (isAppLockEnabled) return <Notice icon="eye-off" message={t('notices.private')} />;
+    if (!isEmpty) return null;
+    const onAction = (): void => navigation.navigate('Editor');
+    return <Notice message={t('notices.empty')} actionLabel={t('notices.addMemory')} onAction={onAction} />;
+  }
+
+  // The last preview shows what replaces the memories on the Home Screen, if anything does.
+  const coverKind = isPremium ? isAppLockEnabled && 'private' : 'locked';
+  const coverTile = coverKind ? buildMessageTile(coverKind) : undefined;
+
+  return (
+    <ScrollScreen title={t('title')} subtitle={t('subtitle')} onBack={navigation.goBack}>
+      {!isError && <WidgetPreview size="medium" tile={isEmpty ? buildMessageTile('empty') : tiles?.[0]} />}
+      {!isError && !isEmpty && (
+        <View style={styles.smallPreviews}>
+          <WidgetPreview size="small" tile={tiles?.[1]} />
+          <WidgetPreview size="small" tile={coverTile ?? tiles?.[2]} />
+        </View>
+      )}
+      {renderNotice()}
+      <SectionGroup title={t('steps.title')} footer={t('steps.footer')}>
+        {STEPS.map(({ key, icon }) => (
+          <SectionRow key={key} icon={icon} title={t(`steps.${platform}.${key}`)} />
+        ))}
+      </SectionGroup>
+    </ScrollScreen>
+  );
 }
+
+const styles = StyleSheet.create({
+  smallPreviews: { flexDirection: 'row', gap: spacing.screen },
+});

@@ -1,4 +1,44 @@
-// OWNER: surfaces
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-export const calendarSyncSlice = createSlice({ name: 'calendarSync', initialState: {}, reducers: {} });
+import type { LocalDate } from '@/types/dates';
+
+/** `permissionDenied` and `cloudOnly` also turn calendar sync off. */
+export type CalendarProblem = 'permissionDenied' | 'cloudOnly' | 'hidden' | 'failed';
+
+interface CalendarProgress {
+  completedCount: number;
+  totalCount: number;
+}
+
+interface CalendarSyncState {
+  /** Set during a run with many writes. */
+  progress: CalendarProgress | null;
+  problem: CalendarProblem | null;
+  /** The day on which every event was last compared with the journal, since launch. */
+  auditDate: LocalDate | null;
+}
+
+const initialState: CalendarSyncState = { progress: null, problem: null, auditDate: null };
+
+export const calendarSyncSlice = createSlice({
+  name: 'calendarSync',
+  initialState,
+  reducers: {
+    calendarSyncReset: () => initialState,
+    calendarProgressChanged(state, action: PayloadAction<CalendarProgress>) {
+      state.progress = action.payload;
+      state.problem = null;
+    },
+    calendarSyncSucceeded: (_state, action: PayloadAction<LocalDate>) => ({
+      ...initialState,
+      auditDate: action.payload,
+    }),
+    calendarSyncFailed: (_state, action: PayloadAction<CalendarProblem>) => ({
+      ...initialState,
+      problem: action.payload,
+    }),
+  },
+});
+
+export const { calendarProgressChanged, calendarSyncFailed, calendarSyncReset, calendarSyncSucceeded } =
+  calendarSyncSlice.actions;
