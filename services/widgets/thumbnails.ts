@@ -42,13 +42,13 @@ export function createThumbnailWidgets(
 
   return {
     async publishEntries(entries, getPhotoUri) {
-      await deleteUnusedThumbnails(entries);
       const drawableEntries: WidgetEntry[] = [];
       for (const { startsAt, tile } of entries) {
         const hasThumbnail = tile.photo && (await writeThumbnail(tile.photo.id, getPhotoUri(tile.photo.id)));
         drawableEntries.push({ startsAt, tile: hasThumbnail ? tile : { ...tile, photo: null } });
       }
       await showEntries(drawableEntries);
+      await deleteUnusedThumbnails(entries);
     },
   };
 }

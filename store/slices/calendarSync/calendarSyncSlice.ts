@@ -16,15 +16,30 @@ interface CalendarSyncState {
   problem: CalendarProblem | null;
   /** The day on which every event was last compared with the journal, since launch. */
   auditDate: LocalDate | null;
+  /** Calendar sync turned itself off, and the user has not been told yet. */
+  isStopUnannounced: boolean;
 }
 
-const initialState: CalendarSyncState = { progress: null, problem: null, auditDate: null };
+const initialState: CalendarSyncState = {
+  progress: null,
+  problem: null,
+  auditDate: null,
+  isStopUnannounced: false,
+};
 
 export const calendarSyncSlice = createSlice({
   name: 'calendarSync',
   initialState,
   reducers: {
     calendarSyncReset: () => initialState,
+    calendarSyncStopped: (_state, action: PayloadAction<CalendarProblem>) => ({
+      ...initialState,
+      problem: action.payload,
+      isStopUnannounced: true,
+    }),
+    calendarStopAnnounced(state) {
+      state.isStopUnannounced = false;
+    },
     calendarProgressChanged(state, action: PayloadAction<CalendarProgress>) {
       state.progress = action.payload;
       state.problem = null;
@@ -40,5 +55,11 @@ export const calendarSyncSlice = createSlice({
   },
 });
 
-export const { calendarProgressChanged, calendarSyncFailed, calendarSyncReset, calendarSyncSucceeded } =
-  calendarSyncSlice.actions;
+export const {
+  calendarProgressChanged,
+  calendarStopAnnounced,
+  calendarSyncFailed,
+  calendarSyncReset,
+  calendarSyncStopped,
+  calendarSyncSucceeded,
+} = calendarSyncSlice.actions;

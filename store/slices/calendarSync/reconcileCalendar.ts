@@ -18,6 +18,7 @@ import {
   calendarProgressChanged,
   calendarSyncFailed,
   calendarSyncReset,
+  calendarSyncStopped,
   calendarSyncSucceeded,
   type CalendarProblem,
 } from './calendarSyncSlice';
@@ -33,7 +34,7 @@ export function selectIsCalendarSyncActive(state: RootState): boolean {
 function turnOffCalendarSync(problem: CalendarProblem): AppThunk {
   return (dispatch) => {
     dispatch(settingsChanged({ calendarSync: false }));
-    dispatch(calendarSyncFailed(problem));
+    dispatch(calendarSyncStopped(problem));
   };
 }
 
