@@ -10,7 +10,8 @@ async function pressButton(name) {
 }
 
 async function chooseFile(content) {
-  const application = await renderApplication({ path: 'import' });
+  const application = await renderApplication({ path: 'settings' });
+  await pressButton('Bring in another journal');
   application.services.transferFiles.setPickedFile(toBytes(content));
   await pressButton('Choose a file');
   return application;
@@ -33,7 +34,8 @@ test('a premium export shares a ZIP with memories.json and the photos, and the c
 });
 
 test('opens the Paywall when a free user exports', async () => {
-  await renderApplication({ path: 'export', memories: [buildMemory()] });
+  await renderApplication({ path: 'settings', memories: [buildMemory()] });
+  await pressButton('Export');
 
   await pressButton('Export with Premium');
 

@@ -8,7 +8,7 @@ import { buildPhoto } from '@/test/factories';
 
 import { parseContent, toBytes } from './importFixtures';
 
-const HTML_OPTIONS = {
+export const HTML_OPTIONS = {
   language: 'en',
   title: 'My journal',
   formatDate: (date) => date,

@@ -61,9 +61,10 @@ function groupRunsIntoLines(runs: TextRun[]): Line[] {
   for (const { text, attributes } of runs) {
     // The runs of one styled line share its identifier. A run without text is an attachment.
     const style = attributes.line;
-    const continuesLine =
-      text !== undefined && (!style || (!!style.identifier && style.identifier === line.style?.identifier));
-    if (line.text && !continuesLine) startLine();
+    const isSameLine = style?.identifier
+      ? style.identifier === line.style?.identifier
+      : !style && !line.style;
+    if (line.text && (text === undefined || !isSameLine)) startLine();
     const linkedText = (text ?? '') + getLinkSuffix(text ?? '', attributes.linkURL ?? '');
     linkedText.split('\n').forEach((segment, index) => {
       if (index > 0) startLine();

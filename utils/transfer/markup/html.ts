@@ -13,9 +13,10 @@ type HtmlElement = ReturnType<typeof DomUtils.getElementsByTagName>[number];
 
 const HEADING_TAGS = ['h1', 'h2', 'h3', 'h4', 'h5', 'h6'];
 const PARAGRAPH_TAGS = [...HEADING_TAGS, 'p', 'blockquote', 'pre', 'hr', 'table', 'ul', 'ol'];
-const LINE_TAGS = ['div', 'li', 'tr'];
-const INLINE_TAGS =
-  'a b br code del em font i img input mark s span strike strong sub sup tbody td th thead u'.split(' ');
+const LINE_TAGS = ['div', 'li', 'thead', 'tbody', 'tr'];
+const INLINE_TAGS = 'a b br code del em font i img input mark s span strike strong sub sup td th u'.split(
+  ' ',
+);
 const KNOWN_TAG_NAMES = [...PARAGRAPH_TAGS, ...LINE_TAGS, ...INLINE_TAGS].join('|');
 const ATTRIBUTE = String.raw`\s+[\w-]+=(?:"[^"]*"|'[^']*'|[^\s<>"']+)`;
 const LITERAL_LESS_THAN = new RegExp(String.raw`<(?!/?(?:${KNOWN_TAG_NAMES})(?:${ATTRIBUTE})*\s*/?>)`, 'gi');

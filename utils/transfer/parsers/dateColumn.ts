@@ -4,24 +4,24 @@ import { ImportRefusedError } from '../errors';
 
 /** ISO 8601, then what spreadsheets write in its place. Separators are normalized to spaces. */
 const DATE_FORMATS = [
-  'YYYY M D',
+  'YYYY MM DD',
   'YYYYMMDD',
-  'D M YYYY',
-  'M D YYYY',
-  'D M YY',
-  'M D YY',
-  'D MMM YYYY',
-  'D MMM YY',
-  'MMM D YYYY',
-  'D MMMM YYYY',
-  'MMMM D YYYY',
+  'DD MM YYYY',
+  'MM DD YYYY',
+  'DD MM YY',
+  'MM DD YY',
+  'DD MMM YYYY',
+  'DD MMM YY',
+  'MMM DD YYYY',
+  'DD MMMM YYYY',
+  'MMMM DD YYYY',
 ];
 
 function parseDate(value: string, format: string): string | null {
   const withoutTime = value.replace(/[T\s]\d{1,2}:\d{2}.*$/, '');
   const normalized = withoutTime
     .replace(/[\s,./-]+/g, ' ')
-    .replace(/\b0(\d)\b(?= )/g, '$1')
+    .replace(/\b\d\b/g, '0$&')
     .trim();
   const date = moment.utc(normalized, format, 'en', true);
   return date.isValid() ? date.format('YYYY-MM-DD') : null;
