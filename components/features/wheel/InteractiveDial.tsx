@@ -69,7 +69,8 @@ export function InteractiveDial({
     <GestureDetector gesture={gesture}>
       <View
         accessible
-        role="slider"
+        // iOS has no trait for the role "slider".
+        accessibilityRole="adjustable"
         aria-label={t('dial.label')}
         aria-valuetext={t('daySummary', {
           date: formatMonthDay(getMonthDayAt(selectedDayIndex)),

@@ -6,8 +6,10 @@ import { PhotoFrame } from '@/components/ui/PhotoFrame';
 import { Text } from '@/components/ui/Text';
 import { Vinyl } from '@/components/ui/Vinyl';
 import { spacing } from '@/constants/theme';
+import type { TextVariant } from '@/constants/typography';
 import { useMemoryTitle } from '@/hooks/useMemoryTitle';
 import type { MemorySummary } from '@/types/journal';
+import { getMonthDay, LEAP_DAY } from '@/utils/dates';
 
 interface MemoryPreviewProps {
   memory: MemorySummary;
@@ -17,6 +19,7 @@ interface MemoryPreviewProps {
   body?: string;
   bodyLineCount: number;
   printSize: number;
+  titleVariant: TextVariant;
 }
 
 /** A memory's print or record beside its title and the start of its note. */
@@ -26,13 +29,16 @@ export function MemoryPreview({
   body,
   bodyLineCount,
   printSize,
+  titleVariant,
 }: MemoryPreviewProps): ReactNode {
   const getMemoryTitle = useMemoryTitle();
   const [photo] = memory.photos;
   // An untitled memory takes its title from its note, and an added world event repeats its title there.
   const hasOwnNote = memory.title !== '' && memory.kind === 'personal';
   const bodyText = body ?? (hasOwnNote ? memory.excerpt.trim().replace(/\s+/g, ' ') : '');
-  const hasBody = bodyText !== '' && bodyLineCount > 0;
+  // The leap-day tag can wrap to a line of its own.
+  const lineCount = Math.max(bodyLineCount - (getMonthDay(memory.date) === LEAP_DAY ? 1 : 0), 0);
+  const hasBody = bodyText !== '' && lineCount > 0;
   return (
     <View style={styles.row}>
       {photo && (
@@ -43,11 +49,11 @@ export function MemoryPreview({
       {!photo && memory.song && <Vinyl size={printSize * 0.85} />}
       <View style={styles.texts}>
         <View style={styles.heading}>{heading}</View>
-        <Text variant="cardTitle" numberOfLines={hasBody ? 1 : Math.min(bodyLineCount + 1, 2)}>
+        <Text variant={titleVariant} numberOfLines={hasBody ? 1 : Math.min(lineCount + 1, 2)}>
           {getMemoryTitle(memory)}
         </Text>
         {hasBody && (
-          <Text variant="caption" tone="secondary" numberOfLines={bodyLineCount}>
+          <Text variant="caption" tone="secondary" numberOfLines={lineCount}>
             {bodyText}
           </Text>
         )}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -18,6 +18,8 @@ import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useMemoryTitle } from '@/hooks/useMemoryTitle';
 import { useTheme } from '@/hooks/useTheme';
 import { useToday } from '@/hooks/useToday';
+import { journalApi } from '@/store/api/journalApi';
+import { useAppDispatch } from '@/store/hooks';
 import type { MonthDay } from '@/types/dates';
 import { getYearsAgo } from '@/utils/anniversaries';
 import { countDaysBetween, getDayIndex, getMonthDay } from '@/utils/dates';
@@ -35,16 +37,16 @@ interface PreviewCardProps {
 }
 
 /** The card under the dial, in each of its states. */
-export function PreviewCard({ monthDay, content, onTurnToDay }: PreviewCardProps): ReactNode {
+export const PreviewCard = memo(function PreviewCard({ monthDay, content, onTurnToDay }: PreviewCardProps) {
   const { t } = useTranslation(['wheel', 'common', 'ui']);
   const { formatMonthDay, monthNames } = useDateFormatter();
   const { colors } = useTheme();
-  const { height, padding, printSize, bodyLineCount } = useCardMetrics();
+  const { height, padding, ...memoryMetrics } = useCardMetrics();
   const navigation = useNavigation();
+  const dispatch = useAppDispatch();
   const getMemoryTitle = useMemoryTitle();
   const today = useToday();
   const cardStyle = [styles.card, { height, paddingVertical: padding }];
-  const memoryMetrics = { printSize, bodyLineCount };
   const invitation =
     monthDay === getMonthDay(today)
       ? t('card.todayInvitation', { month: monthNames[getMonthIndex(getDayIndex(monthDay))] })
@@ -55,7 +57,9 @@ export function PreviewCard({ monthDay, content, onTurnToDay }: PreviewCardProps
   }
 
   function turnToReturn({ date }: NextReturn): void {
-    onTurnToDay(getDayIndex(getMonthDay(date)));
+    // The dial is already on a memory that returns in exactly a year.
+    if (getMonthDay(date) === monthDay) openDay();
+    else onTurnToDay(getDayIndex(getMonthDay(date)));
   }
 
   function formatCountdown({ date }: NextReturn): string {
@@ -69,7 +73,7 @@ export function PreviewCard({ monthDay, content, onTurnToDay }: PreviewCardProps
 
     case 'error':
       return (
-        <Card onPress={content.retry} style={cardStyle}>
+        <Card onPress={() => dispatch(journalApi.util.invalidateTags(['Journal']))} style={cardStyle}>
           <TextPreview
             stamp={t('ui:retry')}
             label={<Icon name="refresh-cw" size={16} tone="accent" />}
@@ -113,7 +117,7 @@ export function PreviewCard({ monthDay, content, onTurnToDay }: PreviewCardProps
       return (
         <Card style={[styles.dividedCard, { height }]}>
           <TactilePressable feedback="dim" onPress={openDay} style={styles.upperPart}>
-            <MemoryPreview memory={memory} heading={heading} printSize={printSize - 32} bodyLineCount={0} />
+            <MemoryPreview memory={memory} heading={heading} {...memoryMetrics} printSize={memoryMetrics.printSize - 32} bodyLineCount={0} />
           </TactilePressable>
           <Separator />
           <TactilePressable
@@ -174,7 +178,7 @@ export function PreviewCard({ monthDay, content, onTurnToDay }: PreviewCardProps
             }
             title={text}
             titleLineCount={2}
-            footnote={bodyLineCount > 1 ? invitation : undefined}
+            footnote={memoryMetrics.bodyLineCount > 1 ? invitation : undefined}
           />
         </Card>
       );
@@ -192,7 +196,7 @@ export function PreviewCard({ monthDay, content, onTurnToDay }: PreviewCardProps
         </Card>
       );
   }
-}
+});
 
 const styles = StyleSheet.create({
   card: { justifyContent: 'center' },

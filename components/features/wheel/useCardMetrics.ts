@@ -1,23 +1,25 @@
 import { useWindowDimensions } from 'react-native';
 
-/** Windows shorter than this get the compact card, which leaves more height to the dial. */
-const COMPACT_WINDOW_HEIGHT = 740;
+import type { TextVariant } from '@/constants/typography';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
+
 const MAX_FONT_SCALE = 2;
-const REGULAR_METRICS = { height: 124, padding: 14, bodyLineCount: 2 };
-const COMPACT_METRICS = { height: 96, padding: 10, bodyLineCount: 1 };
+const REGULAR_METRICS = { height: 124, padding: 14, bodyLineCount: 2, titleVariant: 'cardTitle' } as const;
+const COMPACT_METRICS = { height: 96, padding: 10, bodyLineCount: 1, titleVariant: 'rowTitle' } as const;
 
 interface CardMetrics {
   /** The same for every content, so that the dial keeps its size while it turns. */
   height: number;
   padding: number;
   printSize: number;
+  titleVariant: TextVariant;
   /** The number of text lines that fit under the stamp and one line of title. */
   bodyLineCount: number;
 }
 
 export function useCardMetrics(): CardMetrics {
-  const { height: windowHeight, fontScale } = useWindowDimensions();
-  const metrics = windowHeight < COMPACT_WINDOW_HEIGHT ? COMPACT_METRICS : REGULAR_METRICS;
+  const { fontScale } = useWindowDimensions();
+  const metrics = useIsShortWindow() ? COMPACT_METRICS : REGULAR_METRICS;
   const contentHeight = metrics.height - 2 * metrics.padding;
   const textScale = Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
   return {

@@ -23,7 +23,7 @@ export interface NextReturn {
 
 export type PreviewContent =
   | { kind: 'loading' }
-  | { kind: 'error'; retry: () => void }
+  | { kind: 'error' }
   | { kind: 'anniversaries'; memory: MemorySummary; memoryCount: number }
   | { kind: 'memories'; memory: MemorySummary; memoryCount: number; nextReturn: NextReturn | null }
   | { kind: 'nextReturn'; nextReturn: NextReturn }
@@ -45,11 +45,13 @@ function useNextReturn(today: LocalDate): NextReturn | null | undefined {
   const { currentData: memories, isError } = useGetDayMemoriesQuery(
     isUpcoming ? { monthDay: getMonthDay(date), year: getYear(date) } : skipToken,
   );
-  if (!dateCounts) return undefined;
-  if (!isUpcoming || isError) return null;
-  if (!memories) return undefined;
-  const [memory] = rankPreviewMemories(getReturningMemories(memories, date), date);
-  return memory ? { date, memory } : null;
+  return useMemo(() => {
+    if (!dateCounts) return undefined;
+    if (!isUpcoming || isError) return null;
+    if (!memories) return undefined;
+    const [memory] = rankPreviewMemories(getReturningMemories(memories, date), date);
+    return memory ? { date, memory } : null;
+  }, [date, dateCounts, isError, isUpcoming, memories]);
 }
 
 /** Chooses what the card shows for the selected day. */
@@ -60,31 +62,28 @@ export function usePreview(selectedMonthDay: MonthDay): Preview {
   const dayQuery = useGetDayMemoriesQuery({ monthDay: queriedMonthDay, year: getYear(today) });
   // `data` keeps the previous day's memories during a query, so the day is held with it.
   const monthDay = useHeldValue(queriedMonthDay, !dayQuery.currentData && !dayQuery.isError);
+  const dayMemories = dayQuery.data;
+  const isError = countsQuery.isError || dayQuery.isError;
   const { events, isLoading: areEventsLoading } = useWorldEvents(monthDay);
+  const [event] = events;
   const upcomingReturn = useNextReturn(today);
 
-  function retry(): void {
-    void countsQuery.refetch();
-    void dayQuery.refetch();
-  }
-
-  function getContent(): PreviewContent {
-    if (countsQuery.isError || dayQuery.isError) return { kind: 'error', retry };
+  const content = useMemo((): PreviewContent => {
+    if (isError) return { kind: 'error' };
     const isToday = monthDay === getMonthDay(today);
     const nextReturn = isToday ? upcomingReturn : null;
-    if (!dayQuery.data || nextReturn === undefined) return { kind: 'loading' };
+    if (!dayMemories || nextReturn === undefined) return { kind: 'loading' };
 
-    const anniversaries = isToday ? getReturningMemories(dayQuery.data, today) : [];
+    const anniversaries = isToday ? getReturningMemories(dayMemories, today) : [];
     const [anniversary] = rankPreviewMemories(anniversaries, today);
     if (anniversary) return { kind: 'anniversaries', memory: anniversary, memoryCount: anniversaries.length };
 
-    const memories = rankPreviewMemories(dayQuery.data, today);
-    if (memories[0])
-      return { kind: 'memories', memory: memories[0], memoryCount: memories.length, nextReturn };
+    const memories = rankPreviewMemories(dayMemories, today);
+    if (memories[0]) return { kind: 'memories', memory: memories[0], memoryCount: memories.length, nextReturn };
     if (nextReturn) return { kind: 'nextReturn', nextReturn };
-    if (events[0]) return { kind: 'event', event: events[0] };
+    if (event) return { kind: 'event', event };
     return { kind: areEventsLoading ? 'loading' : 'empty' };
-  }
+  }, [areEventsLoading, dayMemories, event, isError, monthDay, today, upcomingReturn]);
 
-  return { monthDay, content: getContent(), eventCount: events.length };
+  return { monthDay, content, eventCount: events.length };
 }

@@ -14,6 +14,13 @@ const DAY_LABELS = Array.from({ length: 31 }, (_, index) => String(index + 1));
 const HUB_DIAMETER = RADII.hub * 2;
 const VIEW_BOX = `${-RADII.hub} ${-RADII.hub} ${HUB_DIAMETER} ${HUB_DIAMETER}`;
 
+/** In points, so that the caption stays legible on a smaller dial. */
+const CAPTION_FONT_SIZE = 11.5;
+/** The width of the hub at the caption's height, in dial units. */
+const CAPTION_WIDTH = 74;
+/** As a fraction of the font size. */
+const MEAN_GLYPH_WIDTH = 0.56;
+
 interface HubDateProps {
   position: SharedValue<number>;
   monthNames: readonly string[];
@@ -63,6 +70,12 @@ const HubDate = memo(function HubDate({ position, monthNames, scale }: HubDatePr
   );
 });
 
+/** Returns the largest font size, up to `CAPTION_FONT_SIZE`, at which `caption` fits the hub. */
+function getCaptionFontSize(caption: string, scale: number): number {
+  const fittingSize = (CAPTION_WIDTH / (caption.length * MEAN_GLYPH_WIDTH)) * scale;
+  return Math.min(fittingSize, CAPTION_FONT_SIZE, 13 * scale);
+}
+
 /** The selected month and day, with `caption` under them. `scale` is in points per dial unit. */
 export function DialHub({ caption, ...dateProps }: HubDateProps & { caption?: string }): ReactNode {
   const { scale } = dateProps;
@@ -75,10 +88,9 @@ export function DialHub({ caption, ...dateProps }: HubDateProps & { caption?: st
       {caption !== undefined && (
         <Text
           allowFontScaling={false}
-          adjustsFontSizeToFit
           numberOfLines={1}
           testID="dial-caption"
-          style={[styles.caption, { fontSize: 11 * scale, height: 15 * scale, maxWidth: 90 * scale }]}
+          style={[styles.caption, { fontSize: getCaptionFontSize(caption, scale), height: 16 * scale, lineHeight: 16 * scale }]}
         >
           {caption}
         </Text>
