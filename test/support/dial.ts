@@ -4,6 +4,7 @@ import { DEGREES_PER_DAY, getPolarPoint } from '@/utils/dial/geometry';
 
 import { expect } from './preview';
 
+const DRAG_STEP_COUNT = 12;
 /** Longer than the interval over which a release velocity is estimated. */
 const REST_DURATION_MS = 350;
 
@@ -24,17 +25,14 @@ export async function locateDial(page: Page) {
   };
 }
 
-/** Presses the dial and moves around its centre until `dayCount` later days have passed the pointer. */
-export async function pressAndTurnDial(page: Page, dayCount: number, stepCount = 12) {
+/** Drags around the centre until `dayCount` later days have passed the pointer, and releases the dial at rest. */
+export async function dragDial(page: Page, dayCount: number) {
   const getPoint = await locateDial(page);
   await page.mouse.move(...getPoint(0));
   await page.mouse.down();
-  for (let step = 1; step <= stepCount; step += 1) await page.mouse.move(...getPoint((-dayCount * step) / stepCount));
-}
-
-/** Turns the dial by `dayCount` days and releases it at rest. */
-export async function dragDial(page: Page, dayCount: number) {
-  await pressAndTurnDial(page, dayCount);
+  for (let step = 1; step <= DRAG_STEP_COUNT; step += 1) {
+    await page.mouse.move(...getPoint((-dayCount * step) / DRAG_STEP_COUNT));
+  }
   await page.waitForTimeout(REST_DURATION_MS);
   await page.mouse.up();
 }

@@ -1,6 +1,7 @@
-import type { LocalDate } from '@/types/dates';
+import type { LocalDate, MonthDay } from '@/types/dates';
 import type { DateCount, MemorySummary } from '@/types/journal';
 import { getNextAnniversaryDate, getYearsAgo, isAnniversary, isMilestone } from '@/utils/anniversaries';
+import { getMonthDay } from '@/utils/dates';
 
 /** Each weight exceeds the sum of the weights after it. */
 const RANK_WEIGHTS = { personal: 8, entryStart: 4, milestone: 2, photo: 1 };
@@ -35,13 +36,16 @@ export function getReturningMemories(memories: readonly MemorySummary[], date: L
     .sort(compareByDate);
 }
 
-/** Returns the first date, from `today` on, on which an unmuted personal memory returns, or null. */
+/**
+ * Returns the first date, from `today` on, on which an unmuted personal memory returns, or null. `dateCounts` is in
+ * date order.
+ */
 export function findNextReturnDate(dateCounts: readonly DateCount[], today: LocalDate): LocalDate | null {
-  return dateCounts
-    .filter(({ resurfacingCount }) => resurfacingCount > 0)
-    .map(({ date }) => getNextAnniversaryDate(date, today))
-    .reduce<LocalDate | null>(
-      (earliest, date) => (earliest === null || date < earliest ? date : earliest),
-      null,
-    );
+  // The oldest date of a month-day returns no later than the others, so at most 366 dates need the rule.
+  const oldestDates = new Map<MonthDay, LocalDate>();
+  for (const { date, resurfacingCount } of dateCounts) {
+    const monthDay = getMonthDay(date);
+    if (resurfacingCount > 0 && !oldestDates.has(monthDay)) oldestDates.set(monthDay, date);
+  }
+  return [...oldestDates.values()].map((date) => getNextAnniversaryDate(date, today)).sort()[0] ?? null;
 }

@@ -28,7 +28,13 @@ export function MemoryPage({ memory, onOpen }: MemoryPageProps): ReactNode {
     <>
       <View style={styles.heading}>
         <View style={[styles.headingTexts, isShortWindow && styles.headingRow]}>
-          <Text role="heading" variant="title" tone="inverse" maxFontSizeMultiplier={1.2} style={!isShortWindow && styles.largeYear}>
+          <Text
+            role="heading"
+            variant="title"
+            tone="inverse"
+            maxFontSizeMultiplier={1.2}
+            style={!isShortWindow && styles.largeYear}
+          >
             {getYear(memory.date)}
           </Text>
           <YearsAgoBadge date={memory.date} tone="highlight" />
@@ -39,7 +45,11 @@ export function MemoryPage({ memory, onOpen }: MemoryPageProps): ReactNode {
           </View>
         )}
       </View>
-      {photo ? <PhotoMemory memory={memory} photo={photo} onOpen={onOpen} /> : <TextMemory memory={memory} onOpen={onOpen} />}
+      {photo ? (
+        <PhotoMemory memory={memory} photo={photo} onOpen={onOpen} />
+      ) : (
+        <TextMemory memory={memory} onOpen={onOpen} />
+      )}
     </>
   );
 }

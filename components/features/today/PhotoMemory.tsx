@@ -23,7 +23,10 @@ function getPrintSize(photo: Photo, area: AreaSize): { width: number; aspectRati
   const maxWidth = area.width - 2 * PRINT_BORDER;
   const maxHeight = Math.max(area.height, MIN_PRINT_HEIGHT) - PRINT_MARGIN_HEIGHT;
   const photoRatio = photo.width / photo.height;
-  const aspectRatio = Math.min(Math.max(maxWidth / maxHeight, photoRatio / MAX_CROP_FACTOR), photoRatio * MAX_CROP_FACTOR);
+  const aspectRatio = Math.min(
+    Math.max(maxWidth / maxHeight, photoRatio / MAX_CROP_FACTOR),
+    photoRatio * MAX_CROP_FACTOR,
+  );
   return { width: Math.min(maxWidth, maxHeight * aspectRatio) + 2 * PRINT_BORDER, aspectRatio };
 }
 
@@ -76,7 +79,11 @@ export function PhotoMemory({ memory, photo, onOpen }: PhotoMemoryProps): ReactN
           </Text>
         )}
         {memory.excerpt !== '' && (
-          <Text variant={isShortWindow ? 'cardNote' : 'note'} tone="inverseSecondary" numberOfLines={isShortWindow ? 2 : 3}>
+          <Text
+            variant={isShortWindow ? 'cardNote' : 'note'}
+            tone="inverseSecondary"
+            numberOfLines={isShortWindow ? 2 : 3}
+          >
             {memory.excerpt}
           </Text>
         )}

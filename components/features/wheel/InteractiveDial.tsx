@@ -78,9 +78,9 @@ export function InteractiveDial({
         })}
         accessibilityHint={t('dial.hint')}
         accessibilityActions={[
-          { name: 'increment' },
-          { name: 'decrement' },
-          { name: 'activate' },
+          { name: 'increment', label: t('dial.nextDay') },
+          { name: 'decrement', label: t('dial.previousDay') },
+          { name: 'activate', label: t('dial.openDay') },
           { name: 'nextMonth', label: t('dial.nextMonth') },
           { name: 'previousMonth', label: t('dial.previousMonth') },
         ]}

@@ -117,7 +117,13 @@ export const PreviewCard = memo(function PreviewCard({ monthDay, content, onTurn
       return (
         <Card style={[styles.dividedCard, { height }]}>
           <TactilePressable feedback="dim" onPress={openDay} style={styles.upperPart}>
-            <MemoryPreview memory={memory} heading={heading} {...memoryMetrics} printSize={memoryMetrics.printSize - 32} bodyLineCount={0} />
+            <MemoryPreview
+              memory={memory}
+              heading={heading}
+              {...memoryMetrics}
+              printSize={memoryMetrics.printSize - 32}
+              bodyLineCount={0}
+            />
           </TactilePressable>
           <Separator />
           <TactilePressable

@@ -79,7 +79,8 @@ export function usePreview(selectedMonthDay: MonthDay): Preview {
     if (anniversary) return { kind: 'anniversaries', memory: anniversary, memoryCount: anniversaries.length };
 
     const memories = rankPreviewMemories(dayMemories, today);
-    if (memories[0]) return { kind: 'memories', memory: memories[0], memoryCount: memories.length, nextReturn };
+    if (memories[0])
+      return { kind: 'memories', memory: memories[0], memoryCount: memories.length, nextReturn };
     if (nextReturn) return { kind: 'nextReturn', nextReturn };
     if (event) return { kind: 'event', event };
     return { kind: areEventsLoading ? 'loading' : 'empty' };

@@ -90,7 +90,10 @@ export function DialHub({ caption, ...dateProps }: HubDateProps & { caption?: st
           allowFontScaling={false}
           numberOfLines={1}
           testID="dial-caption"
-          style={[styles.caption, { fontSize: getCaptionFontSize(caption, scale), height: 16 * scale, lineHeight: 16 * scale }]}
+          style={[
+            styles.caption,
+            { fontSize: getCaptionFontSize(caption, scale), height: 16 * scale, lineHeight: 16 * scale },
+          ]}
         >
           {caption}
         </Text>
