@@ -1,27 +1,72 @@
+import type { Page } from '@playwright/test';
+
 import { captureScreenshots } from '@/test/support/captureScreenshots';
-import { expect, openPreview, test } from '@/test/support/preview';
+import { dragDial } from '@/test/support/dial';
+import { expect, openPreview, setSwitches, test } from '@/test/support/preview';
+
+function expectCard(page: Page, text: string | RegExp) {
+  return expect(page.getByTestId('preview-card')).toContainText(text);
+}
+
+async function showNextYear(page: Page, year: number, heading = String(year)) {
+  await page.getByRole('button', { name: `On to ${year}` }).click();
+  await expect(page.getByRole('heading', { name: heading })).toBeInViewport({ ratio: 1 });
+}
 
 test('the Wheel with the sample journal', async ({ page }) => {
   await openPreview(page);
-  await expect(page.getByTestId('preview-card')).toContainText('ago');
+  await expectCard(page, '10 years ago');
   await captureScreenshots(page, 'wheel');
 
-  await page.getByTestId('preview-card').click();
-  await expect(page.getByTestId('today-screen')).toBeVisible();
-  await captureScreenshots(page, 'today-1');
-  for (let index = 2; index < 7; index++) {
-    const next = page.getByRole('button', { name: /^On to/ });
-    if (!(await next.count())) break;
-    await next.click();
-    await page.waitForTimeout(900);
-    await captureScreenshots(page, `today-${index}`);
-  }
+  await page.getByRole('button', { name: /^June 16,/ }).click();
+  await expectCard(page, '5 years ago');
+  await captureScreenshots(page, 'wheel-other-day');
+
+  await dragDial(page, -108);
+  await expectCard(page, 'Leap day');
+  await captureScreenshots(page, 'wheel-leap-day');
 });
 
-for (const journal of ['empty', 'large'] as const) {
-  test(`the Wheel with the ${journal} journal`, async ({ page }) => {
-    await openPreview(page, '/', { journal });
-    await expect(page.getByTestId('dial-caption')).not.toBeEmpty();
-    await captureScreenshots(page, `wheel-${journal}`);
-  });
-}
+test('the Wheel with an empty journal', async ({ page }) => {
+  await openPreview(page, '/', { journal: 'empty' });
+  await expect(page.getByRole('button', { name: 'Bring in another journal' })).toBeVisible();
+  await captureScreenshots(page, 'wheel-empty');
+});
+
+test('the Wheel with a memory on every day for ten years', async ({ page }) => {
+  await openPreview(page, '/', { journal: 'large' });
+  await expectCard(page, 'ago');
+  await captureScreenshots(page, 'wheel-large');
+});
+
+test('the Wheel on a day without anniversaries', async ({ page }) => {
+  // The first launch dates the sample journal around 14 June.
+  await openPreview(page);
+  await openPreview(page, '/', { today: '2027-06-11' });
+  await expectCard(page, 'In 3 days');
+  await captureScreenshots(page, 'wheel-next-return');
+});
+
+test('the Wheel when the journal cannot be read', async ({ page }) => {
+  await openPreview(page);
+  await expectCard(page, 'ago');
+  await setSwitches(page, { storage: 'failing' });
+  await page.getByRole('button', { name: /^June 16,/ }).click();
+  await expectCard(page, 'Try again');
+  await captureScreenshots(page, 'wheel-error');
+});
+
+test('today’s sequence', async ({ page }) => {
+  await openPreview(page);
+  await page.getByTestId('preview-card').getByText('10 years ago').click();
+  await captureScreenshots(page, 'today-photo');
+
+  await showNextYear(page, 2022);
+  await captureScreenshots(page, 'today-photos');
+  await showNextYear(page, 2024);
+  await captureScreenshots(page, 'today-song');
+  await showNextYear(page, 2026);
+  await captureScreenshots(page, 'today-letter');
+  await showNextYear(page, 2027, 'And this year?');
+  await captureScreenshots(page, 'today-invitation');
+});

@@ -102,6 +102,7 @@ describe('the dial', () => {
   test('moves to the new day when the app resumes after midnight', async () => {
     const { services } = await renderApplication();
 
+    await act(() => services.lifecycle.emit('background'));
     services.clock.setTime('2027-06-15T07:00:00Z');
     await act(() => services.lifecycle.emit('active'));
 
