@@ -1,5 +1,6 @@
 import type { components } from './api/schema';
 import type { Timestamp } from './dates';
+import type { Conflict, Memory, MemoryDetails } from './journal';
 
 export type ApiSchemas = components['schemas'];
 export type SyncRecord = ApiSchemas['SyncRecord'];
@@ -47,4 +48,24 @@ export interface SyncSummary {
   pendingDownloadCount: number;
   /** Changes and photos that the server refused. */
   rejectedCount: number;
+}
+
+/** One version of a memory, with the live records that it refers to. */
+export type MemoryVersion = Memory & Pick<MemoryDetails, 'updatedAt' | 'category' | 'song' | 'place'>;
+
+export interface ConflictDetails {
+  id: string;
+  version: MemoryVersion;
+}
+
+/** `restore` replaces the current version; `keepBoth` adds the conflict's version as a new memory. */
+export type ConflictChoice = 'restore' | 'keepBoth' | 'discard';
+
+/** What is needed to undo a choice. */
+export interface ConflictResolution {
+  conflict: Conflict;
+  /** The memory that the choice wrote, if any. */
+  writtenMemoryId: string | null;
+  /** The live version that the write replaced, if any. */
+  replacedMemory: Memory | null;
 }

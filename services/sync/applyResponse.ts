@@ -27,7 +27,11 @@ async function applyResults(
   const acknowledgedKeys: string[][] = [];
   for (const { type, id, changeId, status } of results) {
     if (status === 'rejected') {
-      await transaction.runAsync('INSERT OR REPLACE INTO rejectedChanges VALUES (?, ?, ?)', [type, id, changeId]);
+      await transaction.runAsync('INSERT OR REPLACE INTO rejectedChanges VALUES (?, ?, ?)', [
+        type,
+        id,
+        changeId,
+      ]);
     } else {
       acknowledgedKeys.push([id, changeId]);
     }

@@ -54,7 +54,8 @@ const isJpeg = (_data: unknown, response: Response): boolean =>
 
 /** React Native's `Blob` cannot hold bytes from JavaScript, so `FormData` cannot either. */
 function encodeFilePart(bytes: Uint8Array, boundary: string): Uint8Array {
-  const headers = 'Content-Disposition: form-data; name="file"; filename="photo.jpg"\r\nContent-Type: image/jpeg';
+  const headers =
+    'Content-Disposition: form-data; name="file"; filename="photo.jpg"\r\nContent-Type: image/jpeg';
   const opening = Buffer.from(`--${boundary}\r\n${headers}\r\n\r\n`);
   const closing = Buffer.from(`\r\n--${boundary}--\r\n`);
   const body = new Uint8Array(opening.length + bytes.length + closing.length);
@@ -98,20 +99,30 @@ export function createApiClient(transport: SyncTransport, options: ApiClientOpti
 
   return {
     async checkServer() {
-      const health = await request((signal) => client.GET('/health', { signal }), matchesSchema(healthSchema));
+      const health = await request(
+        (signal) => client.GET('/health', { signal }),
+        matchesSchema(healthSchema),
+      );
       if (health.protocolVersion !== PROTOCOL_VERSION) throw new ApiError('unsupported_protocol_version');
     },
     requestCode: (email) =>
-      request((signal) => client.POST('/auth/request', { body: { email }, signal }), matchesSchema(codeSchema)),
+      request(
+        (signal) => client.POST('/auth/request', { body: { email }, signal }),
+        matchesSchema(codeSchema),
+      ),
     verifyCode: (email, code) =>
       request(
         (signal) => client.POST('/auth/verify', { body: { email, code }, signal }),
         matchesSchema(sessionSchema),
       ),
-    renewSession: () => request((signal) => client.POST('/auth/renew', { signal }), matchesSchema(sessionSchema)),
-    revokeSession: () => request((signal) => client.POST('/auth/sign-out', { signal }), hasNoContent),
-    deleteAccount: () =>
-      request((signal) => client.DELETE('/account', { signal }), hasNoContent, TRANSFER_TIMEOUT_MS),
+    renewSession: () =>
+      request((signal) => client.POST('/auth/renew', { signal }), matchesSchema(sessionSchema)),
+    async revokeSession() {
+ await request((signal) => client.POST('/auth/sign-out', { signal }), hasNoContent);
+},
+    async deleteAccount() {
+ await request((signal) => client.DELETE('/account', { signal }), hasNoContent, TRANSFER_TIMEOUT_MS);
+},
     exchangeChanges: (cursor, changes) =>
       request(
         (signal) =>

@@ -37,7 +37,8 @@ export function createRetryingJob({ run, onStarted, onFinished, signal, random }
     activeRun = null;
     if (signal.aborted) return;
     failureCount = failure === null ? 0 : failureCount + 1;
-    if (failure !== null) retryTimer = setTimeout(trigger, getBackoffDelayMs(failureCount, random.getFraction()));
+    if (failure !== null)
+      retryTimer = setTimeout(trigger, getBackoffDelayMs(failureCount, random.getFraction()));
     onFinished(failure);
   }
 

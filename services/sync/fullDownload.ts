@@ -31,7 +31,10 @@ export async function confirmRecords(
 }
 
 /** Turns the clean rows that the full download did not contain into tombstones. */
-export async function retireUnconfirmedRecords(transaction: SqlExecutor, context: WriteContext): Promise<void> {
+export async function retireUnconfirmedRecords(
+  transaction: SqlExecutor,
+  context: WriteContext,
+): Promise<void> {
   for (const [type, table] of SYNCED_TABLES) {
     const rows = await table.select(
       transaction,

@@ -56,7 +56,10 @@ export async function deferDownload(transaction: SqlExecutor, photoId: string): 
 }
 
 export async function getDeferredDownloadIds(executor: SqlExecutor): Promise<string[]> {
-  const rows = await executor.getAllAsync<{ id: string }>('SELECT id FROM photoDownloads WHERE isDeferred', []);
+  const rows = await executor.getAllAsync<{ id: string }>(
+    'SELECT id FROM photoDownloads WHERE isDeferred',
+    [],
+  );
   return rows.map((row) => row.id);
 }
 

@@ -29,7 +29,16 @@ export function convertRowToRecord(type: RecordType, row: SyncedRow): SyncRecord
 
 /** Returns the clean row of a live `record`. */
 export function convertRecordToRow({ id, updatedAt, changeId, ancestorIds, data }: SyncRecord): SyncedRow {
-  return { id, updatedAt, changeId, ancestorIds, deletedAt: null, isDirty: false, retainedUntil: null, ...data };
+  return {
+    id,
+    updatedAt,
+    changeId,
+    ancestorIds,
+    deletedAt: null,
+    isDirty: false,
+    retainedUntil: null,
+    ...data,
+  };
 }
 
 /** Returns `row` as the tombstone `version`. A memory moves to Recently Deleted; places and conflicts are blanked. */
@@ -40,7 +49,8 @@ export function convertRowToTombstone<Row extends SyncedRow>(
   now: Timestamp,
 ): Row {
   const tombstone = { ...row, ...version };
-  if (type === 'memory' && row.deletedAt === null) return { ...tombstone, retainedUntil: getRetentionEnd(now) };
+  if (type === 'memory' && row.deletedAt === null)
+    return { ...tombstone, retainedUntil: getRetentionEnd(now) };
   if (type === 'place') return { ...tombstone, name: '', region: '', lat: 0, lng: 0 };
   if (type === 'conflict') {
     const { memory } = row as Row & Conflict;

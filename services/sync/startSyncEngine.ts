@@ -57,6 +57,7 @@ export function startSyncEngine(services: EngineServices, options: EngineOptions
   let isFirstRun = true;
   let shouldResumeAllDownloads = true;
   let hasMediaNotice = false;
+  let hasUploaded = false;
   let resumeTimer: ReturnType<typeof setTimeout> | undefined;
 
   function createJob(jobName: SyncJobName, run: () => Promise<void>): RetryingJob {
@@ -104,13 +105,18 @@ export function startSyncEngine(services: EngineServices, options: EngineOptions
   async function runUploads(): Promise<void> {
     const hasMore = await uploadNextPhotos(context, (photoId) => options.onJobProgressed('uploads', photoId));
     if (hasMore) void uploadJob.trigger();
+    // An upload is a commit. With a cursor that covers it, a server restore that loses it is detected.
+    else if (hasUploaded) void recordJob.trigger();
+    hasUploaded = hasMore;
   }
 
   /** Retries the deferred photos on screen now, and the others after a delay that grows with their number. */
   async function handleMediaNotice(): Promise<void> {
     const deferredIds = await getDeferredDownloadIds(database);
     if (deferredIds.length === 0) return;
-    await runSyncTransaction(context, (transaction) => resumeDownloads(transaction, options.getVisiblePhotoIds()));
+    await runSyncTransaction(context, (transaction) =>
+      resumeDownloads(transaction, options.getVisiblePhotoIds()),
+    );
     resumeTimer ??= setTimeout(downloadAllPhotos, deferredIds.length * RETRY_DELAY_PER_DEFERRED_PHOTO_MS);
   }
 

@@ -5,7 +5,10 @@ import type { SyncBinding, SyncSummary } from '@/types/sync';
 import { getEditedCondition, SYNCED_TABLES } from './records';
 
 export async function getBinding(executor: SqlExecutor): Promise<SyncBinding | null> {
-  const rows = await executor.getAllAsync<SyncBinding>('SELECT serverUrl, accountId, email FROM syncState', []);
+  const rows = await executor.getAllAsync<SyncBinding>(
+    'SELECT serverUrl, accountId, email FROM syncState',
+    [],
+  );
   return rows[0] ?? null;
 }
 
@@ -53,7 +56,9 @@ export async function replaceBinding(transaction: SqlExecutor, binding: SyncBind
 
 /** Makes the next sync send the rejected changes and photos again. */
 export function clearRejections(executor: SqlExecutor): Promise<void> {
-  return executor.execAsync('DELETE FROM rejectedChanges; UPDATE photoUploads SET isRejected = 0 WHERE isRejected');
+  return executor.execAsync(
+    'DELETE FROM rejectedChanges; UPDATE photoUploads SET isRejected = 0 WHERE isRejected',
+  );
 }
 
 export async function getSyncSummary(executor: SqlExecutor): Promise<SyncSummary> {

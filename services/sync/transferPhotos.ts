@@ -24,7 +24,11 @@ async function settleTransfers(transfers: Promise<void>[]): Promise<void> {
   await Promise.all(transfers);
 }
 
-async function uploadPhoto(context: SyncContext, photoId: string, onUploaded?: TransferListener): Promise<void> {
+async function uploadPhoto(
+  context: SyncContext,
+  photoId: string,
+  onUploaded?: TransferListener,
+): Promise<void> {
   const { api, photos } = context;
   try {
     // Only the server knows whether it has the file: it may have purged it, or been restored without it.
@@ -32,7 +36,9 @@ async function uploadPhoto(context: SyncContext, photoId: string, onUploaded?: T
       await api.uploadPhoto(photoId, await photos.readPhoto(photoId));
     }
   } catch (error) {
-    if (!hasErrorCode(error, 'photo_mismatch', 'unsupported_media_type', 'payload_too_large', 'invalid_request')) {
+    if (
+      !hasErrorCode(error, 'photo_mismatch', 'unsupported_media_type', 'payload_too_large', 'invalid_request')
+    ) {
       throw error;
     }
     return runSyncTransaction(context, (transaction) => rejectUpload(transaction, photoId));
@@ -42,7 +48,10 @@ async function uploadPhoto(context: SyncContext, photoId: string, onUploaded?: T
 }
 
 /** Uploads the next few queued photos. Returns false if there were none. */
-export async function uploadNextPhotos(context: SyncContext, onUploaded?: TransferListener): Promise<boolean> {
+export async function uploadNextPhotos(
+  context: SyncContext,
+  onUploaded?: TransferListener,
+): Promise<boolean> {
   const photoIds = context.canUpload ? await getNextUploadIds(context.database, CONCURRENT_UPLOAD_COUNT) : [];
   await settleTransfers(photoIds.map((photoId) => uploadPhoto(context, photoId, onUploaded)));
   return photoIds.length > 0;
@@ -61,7 +70,11 @@ async function fetchPhotoFile({ api, photos }: SyncContext, photo: Photo): Promi
   }
 }
 
-async function downloadPhoto(context: SyncContext, photo: Photo, onDownloaded?: TransferListener): Promise<void> {
+async function downloadPhoto(
+  context: SyncContext,
+  photo: Photo,
+  onDownloaded?: TransferListener,
+): Promise<void> {
   const hasFile = context.photos.getPhotoUri(photo.id) !== null || (await fetchPhotoFile(context, photo));
   await runSyncTransaction(context, (transaction) =>
     hasFile ? completeDownload(transaction, photo.id) : deferDownload(transaction, photo.id),

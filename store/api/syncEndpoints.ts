@@ -1,13 +1,13 @@
 import {
-  discardConflict,
   getMemoryConflicts,
   getOrphanedConflicts,
-  restoreConflict,
-  type ConflictRestoration,
+  resolveConflict,
+  undoConflictResolution,
+  type ConflictDecision,
+  type ConflictOutcome,
 } from '@/services/sync/conflicts';
 import { getBinding, getSyncSummary } from '@/services/sync/syncState';
-import type { Conflict, RestoreOutcome, Stored } from '@/types/journal';
-import type { SyncBinding, SyncSummary } from '@/types/sync';
+import type { ConflictDetails, ConflictResolution, SyncBinding, SyncSummary } from '@/types/sync';
 
 import { createQueryFn, createWriteFn } from './createQueryFn';
 import { journalApi } from './journalApi';
@@ -30,27 +30,29 @@ const syncApi = journalApi.injectEndpoints({
       }),
       providesTags: ['Journal', 'Sync'],
     }),
-    getMemoryConflicts: build.query<Stored<Conflict>[], string>({
+    getMemoryConflicts: build.query<ConflictDetails[], string>({
       queryFn: createQueryFn((memoryId, { services }) => getMemoryConflicts(services.database, memoryId)),
       providesTags: ['Journal'],
     }),
-    getOrphanedConflicts: build.query<Stored<Conflict>[], void>({
+    getOrphanedConflicts: build.query<ConflictDetails[], void>({
       queryFn: createQueryFn((_, { services }) => getOrphanedConflicts(services.database)),
       providesTags: ['Journal'],
     }),
-    restoreConflict: build.mutation<RestoreOutcome, ConflictRestoration>({
-      queryFn: createWriteFn(restoreConflict),
+    resolveConflict: build.mutation<ConflictOutcome, ConflictDecision>({
+      queryFn: createWriteFn(resolveConflict),
     }),
-    discardConflict: build.mutation<void, string>({ queryFn: createWriteFn(discardConflict) }),
+    undoConflictResolution: build.mutation<void, ConflictResolution>({
+      queryFn: createWriteFn(undoConflictResolution),
+    }),
   }),
 });
 
 export const {
-  useDiscardConflictMutation,
   useGetMemoryConflictsQuery,
   useGetOrphanedConflictsQuery,
   useGetSyncBindingQuery,
   useGetSyncSummaryQuery,
   useGetUnsyncedChangeCountQuery,
-  useRestoreConflictMutation,
+  useResolveConflictMutation,
+  useUndoConflictResolutionMutation,
 } = syncApi;

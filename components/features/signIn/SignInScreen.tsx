@@ -1,6 +1,60 @@
-// OWNER: sync
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
 
+import { Screen } from '@/components/layout/Screen';
+import { useServices } from '@/hooks/useServices';
+import { useGetSyncBindingQuery } from '@/store/api/syncEndpoints';
+import type { SyncBinding } from '@/types/sync';
+import { formatServerUrl } from '@/utils/serverUrl';
+
+import { CodeStep } from './CodeStep';
+import { EmailStep } from './EmailStep';
+import { ServerStep } from './ServerStep';
+import type { CodeDelivery } from './sendCode';
+
+type Step =
+  { name: 'server' } | { name: 'email'; serverUrl: string } | { name: 'code'; delivery: CodeDelivery };
+
+function SignInSteps({ binding }: { binding: SyncBinding | null }): ReactNode {
+  const navigation = useNavigation();
+  const { defaultServerUrl } = useServices().syncTransport;
+  const [address, setAddress] = useState(formatServerUrl(binding?.serverUrl ?? defaultServerUrl ?? ''));
+  const [email, setEmail] = useState(binding?.email ?? '');
+  const [step, setStep] = useState<Step>({ name: 'server' });
+
+  if (step.name === 'server') {
+    return (
+      <ServerStep
+        address={address}
+        onChangeAddress={setAddress}
+        onBack={navigation.goBack}
+        onConnected={(serverUrl) => setStep({ name: 'email', serverUrl })}
+      />
+    );
+  }
+  if (step.name === 'email') {
+    return (
+      <EmailStep
+        serverUrl={step.serverUrl}
+        email={email}
+        onChangeEmail={setEmail}
+        onBack={() => setStep({ name: 'server' })}
+        onCodeSent={(delivery) => setStep({ name: 'code', delivery })}
+      />
+    );
+  }
+  return (
+    <CodeStep
+      delivery={step.delivery}
+      onBack={() => setStep({ name: 'email', serverUrl: step.delivery.serverUrl })}
+      onCodeSent={(delivery) => setStep({ name: 'code', delivery })}
+      onFinished={navigation.goBack}
+    />
+  );
+}
+
+/** The fields start with the account that the journal last synced with. */
 export function SignInScreen(): ReactNode {
-  return null;
+  const { data: binding, isLoading } = useGetSyncBindingQuery();
+  return isLoading ? <Screen>{null}</Screen> : <SignInSteps binding={binding ?? null} />;
 }

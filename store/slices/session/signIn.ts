@@ -30,7 +30,8 @@ export function loadSession(): AppThunk<Promise<void>> {
 }
 
 export function checkServer(serverUrl: string): AppThunk<Promise<void>> {
-  return (_dispatch, _getState, { syncTransport }) => createApiClient(syncTransport, { serverUrl }).checkServer();
+  return (_dispatch, _getState, { syncTransport }) =>
+    createApiClient(syncTransport, { serverUrl }).checkServer();
 }
 
 export function requestCode(serverUrl: string, email: string): AppThunk<Promise<ApiSchemas['CodeResponse']>> {

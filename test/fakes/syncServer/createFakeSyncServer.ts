@@ -3,7 +3,15 @@ import { createHash, randomInt, randomUUID } from 'node:crypto';
 import { DAY_MS } from '@/constants/time';
 import type { SocketHandlers } from '@/services/syncTransport/types';
 
-import { copyAccount, createAccount, exchangeChanges, purgeTombstones, RouteError, type Account } from './records';
+import {
+  copyAccount,
+  createAccount,
+  exchangeChanges,
+  purgeTombstones,
+  RouteError,
+  storePhoto,
+  type Account,
+} from './records';
 
 const MAX_ATTEMPTS_PER_CODE = 5;
 const MAX_SYNC_BODY_BYTES = 4 * 1024 ** 2;
@@ -18,11 +26,16 @@ function createJsonResponse(body: object, status = 200) {
 async function readFilePart(request: Request) {
   const body = Buffer.from(await request.arrayBuffer());
   const boundary = request.headers.get('Content-Type').split('boundary=')[1];
-  return Uint8Array.from(body.subarray(body.indexOf('\r\n\r\n') + 4, body.lastIndexOf(`\r\n--${boundary}--`)));
+  return Uint8Array.from(
+    body.subarray(body.indexOf('\r\n\r\n') + 4, body.lastIndexOf(`\r\n--${boundary}--`)),
+  );
 }
 
 /** The API's routes in memory. test/integration runs one contract suite against this and the real server. */
-export function createFakeSyncServer({ pageSize = 500, now = () => Date.parse('2027-06-14T12:00:00Z') } = {}) {
+export function createFakeSyncServer({
+  pageSize = 500,
+  now = () => Date.parse('2027-06-14T12:00:00Z'),
+} = {}) {
   let accountsByEmail = new Map<string, Account>();
   const codesByEmail = new Map<string, { code: string; attemptCount: number }>();
   const sessionsByToken = new Map<string, { email: string }>();
@@ -69,7 +82,8 @@ export function createFakeSyncServer({ pageSize = 500, now = () => Date.parse('2
 
   async function handleSync(account: Account, request: Request) {
     const text = await request.text();
-    if (Buffer.byteLength(text) > MAX_SYNC_BODY_BYTES) return new Response('Content Too Large', { status: 413 });
+    if (Buffer.byteLength(text) > MAX_SYNC_BODY_BYTES)
+      return new Response('Content Too Large', { status: 413 });
     const previousSequence = account.lastSequence;
     const response = exchangeChanges(account, JSON.parse(text), pageSize);
     if (account.lastSequence > previousSequence) publishNotice(account.email, 'recordsChanged');
@@ -89,8 +103,9 @@ export function createFakeSyncServer({ pageSize = 500, now = () => Date.parse('2
     const bytes = await readFilePart(request);
     if (bytes[0] !== 0xff || bytes[1] !== 0xd8) throw new RouteError(415, 'unsupported_media_type');
     if (storedBytes && Buffer.compare(storedBytes, bytes) !== 0) throw new RouteError(409, 'photo_mismatch');
-    if (!storedBytes && account.photos.size >= limits.photoQuotaCount) throw new RouteError(403, 'quota_exceeded');
-    account.photos.set(photoId, bytes);
+    if (!storedBytes && account.photos.size >= limits.photoQuotaCount)
+      throw new RouteError(403, 'quota_exceeded');
+    if (!storedBytes) storePhoto(account, photoId, bytes);
     publishNotice(account.email, 'mediaChanged');
     const sha256 = createHash('sha256').update(bytes).digest('hex');
     return createJsonResponse({ sha256, byteCount: bytes.length });
@@ -108,7 +123,8 @@ export function createFakeSyncServer({ pageSize = 500, now = () => Date.parse('2
     if (!session) throw new RouteError(401, 'unauthorized');
     const account = accountsByEmail.get(session.email);
     if (pathname === '/sync') return handleSync(account, request);
-    if (pathname.startsWith('/media/')) return handleMedia(account, request, pathname.slice('/media/'.length));
+    if (pathname.startsWith('/media/'))
+      return handleMedia(account, request, pathname.slice('/media/'.length));
     if (pathname === '/auth/renew') return createJsonResponse(issueToken(session));
     if (pathname === '/auth/sign-out') {
       revokeSessions((candidate) => candidate === session);

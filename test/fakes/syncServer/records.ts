@@ -33,7 +33,9 @@ const getKey = (record) => `${record.type}/${record.id}`;
 
 function encodeCursor(account: Account, lastReadSequence: number, downloadStartSequence: number) {
   const { id, lastSequence, commitTokens } = account;
-  return [id, lastReadSequence, downloadStartSequence, lastSequence, commitTokens.get(lastSequence)].join('.');
+  return [id, lastReadSequence, downloadStartSequence, lastSequence, commitTokens.get(lastSequence)].join(
+    '.',
+  );
 }
 
 function resolveCursor(account: Account, cursor: string | null) {
@@ -55,7 +57,8 @@ function isValidRecord({ type, id, deletedAt, data }) {
 
 function buildConflict(loser, winner) {
   const serializeContent = ({ data }) => JSON.stringify(data && { ...data, createdAt: 0 });
-  if (loser.type !== 'memory' || loser.data === null || winner.ancestorIds.includes(loser.changeId)) return null;
+  if (loser.type !== 'memory' || loser.data === null || winner.ancestorIds.includes(loser.changeId))
+    return null;
   if (serializeContent(loser) === serializeContent(winner)) return null;
   const { changeId, updatedAt } = loser;
   const data = { memoryId: loser.id, memory: loser.data };
@@ -77,7 +80,9 @@ function mergeChange(account: Account, change, winners: Map<string, object>) {
   if (current?.changeId === changeId) return result;
 
   const isAccepted = !current || isNewer(change, current);
-  const conflictRecord = isAccepted ? current && buildConflict(current, change) : buildConflict(change, current);
+  const conflictRecord = isAccepted
+    ? current && buildConflict(current, change)
+    : buildConflict(change, current);
   if (isAccepted || conflictRecord) winners.set(getKey(change), isAccepted ? change : current);
   return {
     ...result,
@@ -115,9 +120,19 @@ export function exchangeChanges(account: Account, { cursor, changes }, pageSize:
   return {
     results,
     changes: page.map(({ record }) => record),
-    cursor: encodeCursor(account, hasMore ? page.at(-1).sequence : account.lastSequence, downloadStartSequence),
+    cursor: encodeCursor(
+      account,
+      hasMore ? page.at(-1).sequence : account.lastSequence,
+      downloadStartSequence,
+    ),
     hasMore,
   };
+}
+
+export function storePhoto(account: Account, photoId: string, bytes: Uint8Array) {
+  account.photos.set(photoId, bytes);
+  account.lastSequence += 1;
+  account.commitTokens.set(account.lastSequence, randomUUID());
 }
 
 export function purgeTombstones(account: Account) {
