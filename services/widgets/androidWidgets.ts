@@ -47,7 +47,7 @@ export function createAndroidWidgets(): Widgets {
   const files = openWidgetFiles();
   return createThumbnailWidgets(files, imageCodec, async (entries) => {
     await files.writeBytes(ENTRIES_PATH, Buffer.from(JSON.stringify(entries)));
-    for (const widgetName of widgetNames.android) {
+    for (const widgetName of Object.values(widgetNames.android)) {
       await requestWidgetUpdate({ widgetName, renderWidget: renderCurrentTile });
     }
   });
