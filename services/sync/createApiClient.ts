@@ -118,11 +118,11 @@ export function createApiClient(transport: SyncTransport, options: ApiClientOpti
     renewSession: () =>
       request((signal) => client.POST('/auth/renew', { signal }), matchesSchema(sessionSchema)),
     async revokeSession() {
- await request((signal) => client.POST('/auth/sign-out', { signal }), hasNoContent);
-},
+      await request((signal) => client.POST('/auth/sign-out', { signal }), hasNoContent);
+    },
     async deleteAccount() {
- await request((signal) => client.DELETE('/account', { signal }), hasNoContent, TRANSFER_TIMEOUT_MS);
-},
+      await request((signal) => client.DELETE('/account', { signal }), hasNoContent, TRANSFER_TIMEOUT_MS);
+    },
     exchangeChanges: (cursor, changes) =>
       request(
         (signal) =>

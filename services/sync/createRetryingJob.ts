@@ -11,20 +11,20 @@ interface JobOptions {
 }
 
 export interface RetryingJob {
-  /** Runs the job now, or once more after the current run. Resolves when it is idle, also after a failure. */
-  trigger(): Promise<void>;
-  waitUntilIdle(): Promise<void>;
+  /** Runs the job now, or once more after the current run. Resolves, when it is idle, to whether it succeeded. */
+  trigger(): Promise<boolean>;
+  waitUntilIdle(): Promise<unknown>;
 }
 
 /** Runs `run` one at a time, and retries a failed run with backoff until `signal` aborts. */
 export function createRetryingJob({ run, onStarted, onFinished, signal, random }: JobOptions): RetryingJob {
-  let activeRun: Promise<void> | null = null;
+  let activeRun: Promise<boolean> | null = null;
   let isTriggered = false;
   let failureCount = 0;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   signal.addEventListener('abort', () => clearTimeout(retryTimer));
 
-  async function runWhileTriggered(): Promise<void> {
+  async function runWhileTriggered(): Promise<boolean> {
     let failure: unknown = null;
     try {
       do {
@@ -35,18 +35,15 @@ export function createRetryingJob({ run, onStarted, onFinished, signal, random }
       failure = error;
     }
     activeRun = null;
-    if (signal.aborted) return;
+    if (signal.aborted) return false;
     failureCount = failure === null ? 0 : failureCount + 1;
     if (failure !== null)
       retryTimer = setTimeout(trigger, getBackoffDelayMs(failureCount, random.getFraction()));
     onFinished(failure);
+    return failure === null;
   }
 
-  function waitUntilIdle(): Promise<void> {
-    return activeRun ?? Promise.resolve();
-  }
-
-  function trigger(): Promise<void> {
+  function trigger(): Promise<boolean> {
     if (activeRun) {
       isTriggered = true;
     } else if (!signal.aborted) {
@@ -54,8 +51,8 @@ export function createRetryingJob({ run, onStarted, onFinished, signal, random }
       activeRun = runWhileTriggered();
       onStarted();
     }
-    return waitUntilIdle();
+    return activeRun ?? Promise.resolve(false);
   }
 
-  return { trigger, waitUntilIdle };
+  return { trigger, waitUntilIdle: async () => activeRun };
 }

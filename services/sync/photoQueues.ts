@@ -5,25 +5,31 @@ import type { Photo } from '@/types/journal';
 const HAS_LISTED_ID = 'id IN (SELECT value FROM json_each(?))';
 
 export async function enqueuePhotoUploads(transaction: SqlExecutor, photos: Photo[]): Promise<void> {
-  await transaction.runAsync('INSERT OR IGNORE INTO photoUploads (id) SELECT value FROM json_each(?)', [
-    JSON.stringify(photos.map((photo) => photo.id)),
-  ]);
+  await transaction.runAsync(
+    `INSERT INTO photoUploads (id) SELECT value FROM json_each(?) WHERE true
+     ON CONFLICT (id) DO UPDATE SET status = 'queued'`,
+    [JSON.stringify(photos.map((photo) => photo.id))],
+  );
 }
 
 export async function getNextUploadIds(executor: SqlExecutor, maxCount: number): Promise<string[]> {
   const rows = await executor.getAllAsync<{ id: string }>(
-    'SELECT id FROM photoUploads WHERE NOT isRejected ORDER BY rowid LIMIT ?',
+    "SELECT id FROM photoUploads WHERE status = 'queued' ORDER BY rowid LIMIT ?",
     [maxCount],
   );
   return rows.map((row) => row.id);
 }
 
-export async function completeUpload(transaction: SqlExecutor, photoId: string): Promise<void> {
-  await transaction.runAsync('DELETE FROM photoUploads WHERE id = ?', [photoId]);
+export async function setUploadStatus(transaction: SqlExecutor, photoId: string, status: 'uploaded' | 'rejected'): Promise<void> {
+  await transaction.runAsync('UPDATE photoUploads SET status = ? WHERE id = ?', [status, photoId]);
 }
 
-export async function rejectUpload(transaction: SqlExecutor, photoId: string): Promise<void> {
-  await transaction.runAsync('UPDATE photoUploads SET isRejected = 1 WHERE id = ?', [photoId]);
+export function confirmUploads(transaction: SqlExecutor): Promise<void> {
+  return transaction.execAsync("DELETE FROM photoUploads WHERE status = 'uploaded'");
+}
+
+export function requeueUnconfirmedUploads(transaction: SqlExecutor): Promise<void> {
+  return transaction.execAsync("UPDATE photoUploads SET status = 'queued' WHERE status = 'uploaded'");
 }
 
 export async function enqueuePhotoDownloads(transaction: SqlExecutor, photos: Photo[]): Promise<void> {

@@ -57,7 +57,7 @@ export function startSyncEngine(services: EngineServices, options: EngineOptions
   let isFirstRun = true;
   let shouldResumeAllDownloads = true;
   let hasMediaNotice = false;
-  let hasUploaded = false;
+  let hadDownloads = false;
   let resumeTimer: ReturnType<typeof setTimeout> | undefined;
 
   function createJob(jobName: SyncJobName, run: () => Promise<void>): RetryingJob {
@@ -102,12 +102,9 @@ export function startSyncEngine(services: EngineServices, options: EngineOptions
     isFirstRun = false;
   }
 
+  /** The record sync that confirms a batch also triggers the next one. */
   async function runUploads(): Promise<void> {
-    const hasMore = await uploadNextPhotos(context, (photoId) => options.onJobProgressed('uploads', photoId));
-    if (hasMore) void uploadJob.trigger();
-    // An upload is a commit. With a cursor that covers it, a server restore that loses it is detected.
-    else if (hasUploaded) void recordJob.trigger();
-    hasUploaded = hasMore;
+    await uploadNextPhotos(context, recordJob.trigger, (photoId) => options.onJobProgressed('uploads', photoId));
   }
 
   /** Retries the deferred photos on screen now, and the others after a delay that grows with their number. */
@@ -132,13 +129,16 @@ export function startSyncEngine(services: EngineServices, options: EngineOptions
       options.onJobProgressed('downloads', photoId),
     );
     if (hasMore) void downloadJob.trigger();
+    // A received photo that was already on this phone is now in the upload queue.
+    else if (hadDownloads) void uploadJob.trigger();
+    hadDownloads = hasMore;
   }
 
-  function downloadAllPhotos(): Promise<void> {
+  async function downloadAllPhotos(): Promise<void> {
     clearTimeout(resumeTimer);
     resumeTimer = undefined;
     shouldResumeAllDownloads = true;
-    return downloadJob.trigger();
+    await downloadJob.trigger();
   }
 
   function handleNotice(notice: Notice): void {

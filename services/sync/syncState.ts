@@ -57,7 +57,7 @@ export async function replaceBinding(transaction: SqlExecutor, binding: SyncBind
 /** Makes the next sync send the rejected changes and photos again. */
 export function clearRejections(executor: SqlExecutor): Promise<void> {
   return executor.execAsync(
-    'DELETE FROM rejectedChanges; UPDATE photoUploads SET isRejected = 0 WHERE isRejected',
+    "DELETE FROM rejectedChanges; UPDATE photoUploads SET status = 'queued' WHERE status = 'rejected'",
   );
 }
 
@@ -72,9 +72,9 @@ export async function getSyncSummary(executor: SqlExecutor): Promise<SyncSummary
   const [summary] = await executor.getAllAsync<SyncSummary>(
     `SELECT (SELECT lastSyncedAt FROM syncState) AS lastSyncedAt,
             ${pendingCounts.join(' + ')} AS pendingChangeCount,
-            (SELECT count(*) FROM photoUploads) AS pendingUploadCount,
+            (SELECT count(*) FROM photoUploads WHERE status != 'uploaded') AS pendingUploadCount,
             (SELECT count(*) FROM photoDownloads) AS pendingDownloadCount,
-            ${rejectedCounts.join(' + ')} + (SELECT count(*) FROM photoUploads WHERE isRejected) AS rejectedCount`,
+            ${rejectedCounts.join(' + ')} + (SELECT count(*) FROM photoUploads WHERE status = 'rejected') AS rejectedCount`,
     [],
   );
   return summary!;

@@ -1,18 +1,22 @@
 import type { Photo } from '@/types/journal';
+import { splitIntoChunks } from '@/utils/collections';
 import { toOperationError } from '@/utils/errors';
 
 import { hasErrorCode } from './ApiError';
 import {
   completeDownload,
-  completeUpload,
+  confirmUploads,
   deferDownload,
+  enqueuePhotoUploads,
   getNextDownloads,
   getNextUploadIds,
-  rejectUpload,
+  requeueUnconfirmedUploads,
+  setUploadStatus,
 } from './photoQueues';
 import { runSyncTransaction } from './runSyncTransaction';
 import type { SyncContext } from './types';
 
+const UPLOAD_BATCH_SIZE = 20;
 const CONCURRENT_UPLOAD_COUNT = 2;
 const CONCURRENT_DOWNLOAD_COUNT = 4;
 
@@ -41,20 +45,32 @@ async function uploadPhoto(
     ) {
       throw error;
     }
-    return runSyncTransaction(context, (transaction) => rejectUpload(transaction, photoId));
+    return runSyncTransaction(context, (transaction) => setUploadStatus(transaction, photoId, 'rejected'));
   }
-  await runSyncTransaction(context, (transaction) => completeUpload(transaction, photoId));
+  await runSyncTransaction(context, (transaction) => setUploadStatus(transaction, photoId, 'uploaded'));
   onUploaded?.(photoId);
 }
 
-/** Uploads the next few queued photos. Returns false if there were none. */
+/**
+ * Uploads the next batch of queued photos. They leave the queue only after `syncRecords` resolves to true: the
+ * cursor then covers them, so a server restore that loses them gives `history_diverged`. Returns whether it did.
+ */
 export async function uploadNextPhotos(
   context: SyncContext,
+  syncRecords: () => Promise<boolean>,
   onUploaded?: TransferListener,
 ): Promise<boolean> {
-  const photoIds = context.canUpload ? await getNextUploadIds(context.database, CONCURRENT_UPLOAD_COUNT) : [];
-  await settleTransfers(photoIds.map((photoId) => uploadPhoto(context, photoId, onUploaded)));
-  return photoIds.length > 0;
+  if (!context.canUpload) return false;
+  const photoIds = await runSyncTransaction(context, async (transaction) => {
+    await requeueUnconfirmedUploads(transaction);
+    return getNextUploadIds(transaction, UPLOAD_BATCH_SIZE);
+  });
+  for (const chunk of splitIntoChunks(photoIds, CONCURRENT_UPLOAD_COUNT)) {
+    await settleTransfers(chunk.map((photoId) => uploadPhoto(context, photoId, onUploaded)));
+  }
+  if (photoIds.length === 0 || !(await syncRecords())) return false;
+  await runSyncTransaction(context, confirmUploads);
+  return true;
 }
 
 /** Returns false if the server does not have the file, or has one that does not match `photo.sha256`. */
@@ -75,10 +91,13 @@ async function downloadPhoto(
   photo: Photo,
   onDownloaded?: TransferListener,
 ): Promise<void> {
-  const hasFile = context.photos.getPhotoUri(photo.id) !== null || (await fetchPhotoFile(context, photo));
-  await runSyncTransaction(context, (transaction) =>
-    hasFile ? completeDownload(transaction, photo.id) : deferDownload(transaction, photo.id),
-  );
+  const wasPresent = context.photos.getPhotoUri(photo.id) !== null;
+  const hasFile = wasPresent || (await fetchPhotoFile(context, photo));
+  await runSyncTransaction(context, async (transaction) => {
+    await (hasFile ? completeDownload(transaction, photo.id) : deferDownload(transaction, photo.id));
+    // After a server restore, another phone can upload a record whose photo only this phone has.
+    if (wasPresent && context.canUpload) await enqueuePhotoUploads(transaction, [photo]);
+  });
   if (hasFile) onDownloaded?.(photo.id);
 }
 

@@ -24,7 +24,8 @@ describe.each([
   let second: SyncClient;
 
   const createEmail = () => `${randomUUID()}@example.com`;
-  const createClient = (email: string) => createSyncClient(server, { transport: createTransport(server), email });
+  const createClient = (email: string) =>
+    createSyncClient(server, { transport: createTransport(server), email });
   const createAnonymousApi = () => createApiClient(createTransport(server), { serverUrl: server.serverUrl });
 
   async function syncClients(...clients: SyncClient[]) {
@@ -47,7 +48,9 @@ describe.each([
     });
 
     test('refuses a malformed email address', async () => {
-      await expect(createAnonymousApi().requestCode('mira')).rejects.toMatchObject({ code: 'invalid_request' });
+      await expect(createAnonymousApi().requestCode('mira')).rejects.toMatchObject({
+        code: 'invalid_request',
+      });
     });
 
     test('refuses a second code request within the resend interval', async () => {
@@ -108,19 +111,26 @@ describe.each([
       expect(await table.getById(second.database, row.id)).toEqual({ ...row, isDirty: false });
     });
 
-    test.each(['今天去了北京', 'Crème brûlée', 'Crème brûlée'.normalize('NFD'), 'Москва', 'cake 🎂 after', '100% "\\\n'])(
-      'leaves the note %j unchanged',
-      async (note) => {
-        await first.saveMemory('memory', { note });
+    test.each([
+      '今天去了北京',
+      'Crème brûlée',
+      'Crème brûlée'.normalize('NFD'),
+      'Москва',
+      'cake 🎂 after',
+      '100% "\\\n',
+    ])('leaves the note %j unchanged', async (note) => {
+      await first.saveMemory('memory', { note });
 
-        await syncClients(first, second);
+      await syncClients(first, second);
 
-        expect((await second.getMemoryRow('memory')).note).toBe(note);
-      },
-    );
+      expect((await second.getMemoryRow('memory')).note).toBe(note);
+    });
 
     test('pages through more than 500 records in both directions', async () => {
-      await memoryTable.upsert(first.database, Array.from({ length: 1_100 }, () => buildMemory()));
+      await memoryTable.upsert(
+        first.database,
+        Array.from({ length: 1_100 }, () => buildMemory()),
+      );
 
       await syncClients(first, second);
 
@@ -129,7 +139,10 @@ describe.each([
 
     test('splits an upload that would exceed 4 MiB', async () => {
       const note = '🎂'.repeat(10_000);
-      await memoryTable.upsert(first.database, Array.from({ length: 120 }, () => buildMemory({ note })));
+      await memoryTable.upsert(
+        first.database,
+        Array.from({ length: 120 }, () => buildMemory({ note })),
+      );
 
       await syncClients(first, second);
 
@@ -171,7 +184,10 @@ describe.each([
     });
 
     test('rejects an invalid record without blocking the others', async () => {
-      await memoryTable.upsert(first.database, [buildMemory({ date: '2022-13-40' }), buildMemory({ id: 'valid' })]);
+      await memoryTable.upsert(first.database, [
+        buildMemory({ date: '2022-13-40' }),
+        buildMemory({ id: 'valid' }),
+      ]);
 
       await syncClients(first, second);
 
@@ -200,7 +216,9 @@ describe.each([
       await resumeAllDownloads(second.database);
       await second.transferPhotos();
 
-      expect(await second.context.photos.readPhoto(photo.id)).toEqual(await first.context.photos.readPhoto(photo.id));
+      expect(await second.context.photos.readPhoto(photo.id)).toEqual(
+        await first.context.photos.readPhoto(photo.id),
+      );
     });
 
     test('serves the photo of a memory that is restored after the purge', async () => {
@@ -221,7 +239,9 @@ describe.each([
       const photoId = randomUUID();
       await first.context.api.uploadPhoto(photoId, Uint8Array.of(0xff, 0xd8, 0xff, 1));
 
-      await expect(first.context.api.uploadPhoto(photoId, Uint8Array.of(0xff, 0xd8, 0xff, 2))).rejects.toMatchObject({
+      await expect(
+        first.context.api.uploadPhoto(photoId, Uint8Array.of(0xff, 0xd8, 0xff, 2)),
+      ).rejects.toMatchObject({
         code: 'photo_mismatch',
       });
     });

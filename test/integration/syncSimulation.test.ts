@@ -16,7 +16,10 @@ async function runSimulation(seed: number) {
   const getFraction = createSeededRandom(seed);
   const pickItem = (items) => items[Math.floor(getFraction() * items.length)];
   const createHex = () => Math.floor(getFraction() * 16).toString(16);
-  const random = { getFraction, createId: () => 'xxxxxxxx-xxxx-4xxx-8xxx-xxxxxxxxxxxx'.replace(/x/g, createHex) };
+  const random = {
+    getFraction,
+    createId: () => 'xxxxxxxx-xxxx-4xxx-8xxx-xxxxxxxxxxxx'.replace(/x/g, createHex),
+  };
 
   const server = createFakeSyncServer({ pageSize: 2 });
   const clients: SyncClient[] = [];

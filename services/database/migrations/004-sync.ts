@@ -19,7 +19,8 @@ CREATE TABLE rejectedChanges (
   PRIMARY KEY (type, id)
 ) WITHOUT ROWID;
 
-CREATE TABLE photoUploads (id TEXT PRIMARY KEY NOT NULL, isRejected INTEGER NOT NULL DEFAULT 0);
+-- status is 'queued', 'rejected', or 'uploaded' until the cursor covers the upload.
+CREATE TABLE photoUploads (id TEXT PRIMARY KEY NOT NULL, status TEXT NOT NULL DEFAULT 'queued');
 
 -- photo is the JSON of a Photo. A download is deferred while the server does not have the file.
 CREATE TABLE photoDownloads (

@@ -48,12 +48,14 @@ export async function createSyncClient(
 
   function runCommand(command, argument?) {
     const fields = { now: context.clock.now(), createId: random.createId, hasUnlimitedMemories: true };
-    return database.runTransaction((transaction) => command(transaction, buildWriteContext(fields), argument));
+    return database.runTransaction((transaction) =>
+      command(transaction, buildWriteContext(fields), argument),
+    );
   }
 
   async function transferPhotos() {
-    while (await uploadNextPhotos(context));
     while (await downloadNextPhotos(context, []));
+    while (await uploadNextPhotos(context, () => syncRecords(context).then(() => true)));
   }
 
   return {

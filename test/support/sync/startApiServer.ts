@@ -6,7 +6,9 @@ export type ApiServer = Awaited<ReturnType<typeof startApiServer>>;
 
 /** Starts the real API on a free loopback port, with a database and a media directory of its own. */
 export async function startApiServer() {
-  const python = execFileSync('poetry', ['-C', 'server', 'env', 'info', '--executable'], { encoding: 'utf8' });
+  const python = execFileSync('poetry', ['-C', 'server', 'env', 'info', '--executable'], {
+    encoding: 'utf8',
+  });
   const child = spawn(python.trim(), ['dev/server/run.py', '--temporary'], {
     env: { ...process.env, API_HOST: '127.0.0.1', API_PORT: '' },
     stdio: ['ignore', 'pipe', 'inherit'],
@@ -20,7 +22,8 @@ export async function startApiServer() {
     for (;;) {
       const index = unreadLines.findIndex((line) => line.startsWith(prefix));
       if (index >= 0) return unreadLines.splice(index, 1)[0].slice(prefix.length);
-      if (child.exitCode !== null) throw new Error(`The API exited before "${prefix}": ${unreadLines.join('\n')}`);
+      if (child.exitCode !== null)
+        throw new Error(`The API exited before "${prefix}": ${unreadLines.join('\n')}`);
       await Promise.race([once(output, 'line'), exit]);
     }
   }
