@@ -5,6 +5,7 @@ import enPrompts from './locales/en/permissionPrompts.json';
 import esPrompts from './locales/es/permissionPrompts.json';
 import frPrompts from './locales/fr/permissionPrompts.json';
 import { version } from './package.json';
+import widgetNames from './services/widgets/widgetNames.json';
 
 const APPLICATION_ID = 'app.volvelle.journal';
 
@@ -14,6 +15,38 @@ const locales = {
   fr: { ios: frPrompts },
   de: { ios: dePrompts },
 };
+
+const WIDGET_DESCRIPTION = 'Today’s anniversary, or a surprise from your journal.';
+
+const iosWidget = {
+  name: widgetNames.ios,
+  displayName: 'Memory',
+  description: WIDGET_DESCRIPTION,
+  supportedFamilies: ['systemSmall', 'systemMedium'],
+  contentMarginsDisabled: true,
+};
+
+const androidWidgets = [
+  { size: 'small', minWidth: '110dp', targetCellWidth: 2 } as const,
+  { size: 'medium', minWidth: '250dp', targetCellWidth: 4 } as const,
+].map(({ size, ...width }) => ({
+  ...width,
+  name: widgetNames.android[size],
+  label: 'Volvelle',
+  description: WIDGET_DESCRIPTION,
+  previewImage: `./assets/widgets/${size}.png`,
+  minHeight: '110dp',
+  targetCellHeight: 2,
+  resizeMode: 'horizontal',
+  // The shortest period that Android allows.
+  updatePeriodMillis: 30 * 60_000,
+}));
+
+const androidWidgetFonts = [
+  'fraunces/600SemiBold/Fraunces_600SemiBold',
+  'inter/400Regular/Inter_400Regular',
+  'courier-prime/700Bold/CourierPrime_700Bold',
+].map((font) => `./node_modules/@expo-google-fonts/${font}.ttf`);
 
 const config: ExpoConfig = {
   name: 'Volvelle',
@@ -79,6 +112,8 @@ const config: ExpoConfig = {
       { calendarPermission: enPrompts.NSCalendarsFullAccessUsageDescription, remindersPermission: false },
     ],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: '#A8341C' }],
+    ['react-native-android-widget', { widgets: androidWidgets, fonts: androidWidgetFonts }],
+    ['expo-widgets', { widgets: [iosWidget] }],
     // Follows expo-widgets, or the app group entitlement is duplicated.
     [
       'expo-share-intent',

@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo, useState, type ReactNode } from 'react';
 
+import { CalendarSyncNotice } from '@/components/features/calendarSync/CalendarSyncNotice';
 import { LapseNotice } from '@/components/features/paywall/LapseNotice';
 import { ReminderNavigationHandler } from '@/components/features/reminders/ReminderNavigationHandler';
 import { SharedContentHandler } from '@/components/features/sharedContent/SharedContentHandler';
@@ -31,6 +32,7 @@ export function ApplicationNavigation(): ReactNode {
           <ReminderNavigationHandler />
           <SharedContentHandler />
           <LapseNotice />
+          <CalendarSyncNotice />
         </>
       )}
     </NavigationContainer>

@@ -10,4 +10,8 @@ const DevelopmentRoot = lazy(async () =>
     : { default: await (await import('./phone/loadPhoneRoot')).loadPhoneRoot() },
 );
 
+if (Platform.OS === 'android') {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- Android starts the task before import() resolves
+  require('@/services/widgets/androidWidgets').registerAndroidWidgetTask();
+}
 registerApplication(<DevelopmentRoot />);
