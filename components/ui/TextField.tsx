@@ -2,6 +2,7 @@ import { type ReactNode, type Ref, useState } from 'react';
 import { type StyleProp, TextInput, type TextInputProps, View, type ViewStyle } from 'react-native';
 
 import { createThemedStyles, useTheme } from '@/hooks/useTheme';
+import { countCodePoints } from '@/utils/text';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -41,7 +42,7 @@ export function TextField({
   const styles = useStyles();
   const themeProps = useTextInputTheme();
   const [isFocused, setIsFocused] = useState(false);
-  const characterCount = [...inputProps.value].length;
+  const characterCount = countCodePoints(inputProps.value);
   return (
     <View style={[styles.field, containerStyle]}>
       <View style={styles.row}>
