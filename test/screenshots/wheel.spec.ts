@@ -45,6 +45,17 @@ test('the Wheel on a day without anniversaries', async ({ page }) => {
   await openPreview(page, '/', { today: '2027-06-11' });
   await expectCard(page, 'In 3 days');
   await captureScreenshots(page, 'wheel-next-return');
+
+  await openPreview(page, '/', { today: '2027-05-28' });
+  await expectCard(page, 'Today');
+  await captureScreenshots(page, 'wheel-written-today');
+});
+
+test('the Wheel while the journal loads', async ({ page }) => {
+  await page.clock.install();
+  await openPreview(page, '/', { storage: 'slow' });
+  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 500));
+  await captureScreenshots(page, 'wheel-loading');
 });
 
 test('the Wheel when the journal cannot be read', async ({ page }) => {
@@ -69,4 +80,22 @@ test('today’s sequence', async ({ page }) => {
   await captureScreenshots(page, 'today-letter');
   await showNextYear(page, 2027, 'And this year?');
   await captureScreenshots(page, 'today-invitation');
+});
+
+test('the end of the sequence when today is written', async ({ page }) => {
+  await openPreview(page, '/', { journal: 'large' });
+  await openPreview(page, '/', { today: '2019-06-10' });
+  await page.getByTestId('preview-card').getByText('1 year ago').click();
+  await showNextYear(page, 2019, 'This year is kept');
+  await captureScreenshots(page, 'today-written');
+});
+
+test('the sequence when the journal cannot be read', async ({ page }) => {
+  await openPreview(page);
+  await page.getByTestId('preview-card').getByText('10 years ago').click();
+  await expect(page.getByRole('heading', { name: '2017' })).toBeVisible();
+  await setSwitches(page, { storage: 'failing' });
+  await page.getByRole('button', { name: 'Don’t bring this back' }).click();
+  await expect(page.getByTestId('today-screen').getByRole('button', { name: 'Try again' })).toBeVisible();
+  await captureScreenshots(page, 'today-error');
 });

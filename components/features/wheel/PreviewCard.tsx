@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { YearsAgoBadge } from '@/components/shared/YearsAgoBadge';
 import { Badge } from '@/components/ui/Badge';
@@ -30,6 +30,8 @@ import { TextPreview } from './TextPreview';
 import { useCardMetrics } from './useCardMetrics';
 import type { NextReturn, PreviewContent } from './usePreview';
 
+const PLACEHOLDER_WIDTHS = ['32%', '70%', '88%'] as const;
+
 interface PreviewCardProps {
   monthDay: MonthDay;
   content: PreviewContent;
@@ -47,10 +49,10 @@ export const PreviewCard = memo(function PreviewCard({ monthDay, content, onTurn
   const getMemoryTitle = useMemoryTitle();
   const today = useToday();
   const cardStyle = [styles.card, { height, paddingVertical: padding }];
-  const invitation =
-    monthDay === getMonthDay(today)
-      ? t('card.todayInvitation', { month: monthNames[getMonthIndex(getDayIndex(monthDay))] })
-      : t('card.dayInvitation', { date: formatMonthDay(monthDay) });
+  const isToday = monthDay === getMonthDay(today);
+  const invitation = isToday
+    ? t('card.todayInvitation', { month: monthNames[getMonthIndex(getDayIndex(monthDay))] })
+    : t('card.dayInvitation', { date: formatMonthDay(monthDay) });
 
   function openDay(): void {
     navigation.navigate('Day', { monthDay });
@@ -69,14 +71,20 @@ export const PreviewCard = memo(function PreviewCard({ monthDay, content, onTurn
 
   switch (content.kind) {
     case 'loading':
-      return <Card accessible aria-busy aria-label={t('ui:loading')} style={cardStyle} />;
+      return (
+        <Card accessible aria-busy aria-label={t('ui:loading')} style={cardStyle}>
+          {PLACEHOLDER_WIDTHS.map((width) => (
+            <View key={width} style={[styles.placeholder, { width, backgroundColor: colors.border }]} />
+          ))}
+        </Card>
+      );
 
     case 'error':
       return (
         <Card onPress={() => dispatch(journalApi.util.invalidateTags(['Journal']))} style={cardStyle}>
           <TextPreview
-            stamp={t('ui:retry')}
-            label={<Icon name="refresh-cw" size={16} tone="accent" />}
+            stamp={formatMonthDay(monthDay)}
+            label={<IconLabel icon="refresh-cw" label={t('ui:retry')} />}
             title={t('error.title')}
             titleLineCount={1}
             footnote={t('error.message')}
@@ -172,6 +180,7 @@ export const PreviewCard = memo(function PreviewCard({ monthDay, content, onTurn
 
     case 'event': {
       const { year, text, category } = content.event;
+      const hasInvitation = isToday && memoryMetrics.bodyLineCount > 1;
       return (
         <Card onPress={openDay} style={cardStyle}>
           <TextPreview
@@ -183,8 +192,8 @@ export const PreviewCard = memo(function PreviewCard({ monthDay, content, onTurn
               />
             }
             title={text}
-            titleLineCount={2}
-            footnote={memoryMetrics.bodyLineCount > 1 ? invitation : undefined}
+            titleLineCount={memoryMetrics.bodyLineCount + (hasInvitation ? 0 : 1)}
+            footnote={hasInvitation ? invitation : undefined}
           />
         </Card>
       );
@@ -206,6 +215,7 @@ export const PreviewCard = memo(function PreviewCard({ monthDay, content, onTurn
 
 const styles = StyleSheet.create({
   card: { justifyContent: 'center' },
+  placeholder: { height: 12, marginVertical: 6, borderRadius: 6, opacity: 0.5 },
   playMark: { marginVertical: -4 },
   dividedCard: { paddingVertical: 0 },
   upperPart: { flex: 1, justifyContent: 'center' },

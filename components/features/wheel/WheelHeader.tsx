@@ -39,6 +39,7 @@ export function WheelHeader({ monthDay, year, onTodayPress }: WheelHeaderProps):
         <Text
           role="heading"
           variant="memoryTitle"
+          adjustsFontSizeToFit
           numberOfLines={1}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={styles.title}

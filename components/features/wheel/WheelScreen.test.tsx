@@ -3,6 +3,7 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { DialLayer } from '@/components/shared/dial/DialLayer';
+import { useWorldEvents } from '@/hooks/useWorldEvents';
 import { buildMemory } from '@/test/factories';
 import { renderApplication } from '@/test/support/renderApplication';
 import { DEGREES_PER_DAY, getPolarPoint } from '@/utils/dial/geometry';
@@ -11,6 +12,15 @@ import { DEGREES_PER_DAY, getPolarPoint } from '@/utils/dial/geometry';
 jest.mock('@/components/shared/dial/DialLayer', () => ({
   DialLayer: jest.fn(jest.requireActual('@/components/shared/dial/DialLayer').DialLayer),
 }));
+
+jest.mock('@/hooks/useWorldEvents');
+
+const WORLD_EVENT = {
+  id: '06-14:1951:univac',
+  year: 1951,
+  text: 'UNIVAC I starts work',
+  category: 'science',
+};
 
 /** Without layout, the dial has its minimum size. */
 const DIAL_SIZE = 200;
@@ -47,6 +57,12 @@ function dragDial(dayCount: number) {
     ]),
   );
 }
+
+function setWorldEvents(events) {
+  jest.mocked(useWorldEvents).mockReturnValue({ events, isLoading: false, needsConnection: false });
+}
+
+beforeEach(() => setWorldEvents([WORLD_EVENT]));
 
 describe('the dial', () => {
   test('does not re-render its artwork during a drag', async () => {
@@ -194,10 +210,16 @@ describe('the card', () => {
   test('shows a world event on a day without memories', async () => {
     await renderApplication();
 
-    expect(await findInCard(/^On this day · \d+$/)).toBeVisible();
-    expect(screen.getByTestId('dial-caption', { includeHiddenElements: true })).toHaveTextContent(
-      /^\d+ events?$/,
-    );
+    expect(await findInCard('UNIVAC I starts work')).toBeVisible();
+    expect(screen.getByTestId('dial-caption', { includeHiddenElements: true })).toHaveTextContent('1 event');
+  });
+
+  test('invites a memory on a day without world events', async () => {
+    setWorldEvents([]);
+
+    await renderApplication();
+
+    expect(await findInCard('Write today down. It comes back next June.')).toBeVisible();
   });
 
   test('reports a failed query and recovers on a press', async () => {

@@ -15,6 +15,8 @@ import { useHeldValue } from './useHeldValue';
 
 /** Days that a turning dial passes faster than this are not queried. */
 const QUERY_DELAY_MS = 70;
+/** The card prefers a world event that it can show whole. */
+const TWO_LINE_TEXT_LENGTH = 72;
 
 export interface NextReturn {
   date: LocalDate;
@@ -65,7 +67,7 @@ export function usePreview(selectedMonthDay: MonthDay): Preview {
   const dayMemories = dayQuery.data;
   const isError = countsQuery.isError || dayQuery.isError;
   const { events, isLoading: areEventsLoading } = useWorldEvents(monthDay);
-  const [event] = events;
+  const event = events.find(({ text }) => text.length <= TWO_LINE_TEXT_LENGTH) ?? events[0];
   const upcomingReturn = useNextReturn(today);
 
   const content = useMemo((): PreviewContent => {

@@ -16,9 +16,11 @@ const VIEW_BOX = `${-RADII.hub} ${-RADII.hub} ${HUB_DIAMETER} ${HUB_DIAMETER}`;
 
 /** In points, so that the caption stays legible on a smaller dial. */
 const CAPTION_FONT_SIZE = 11.5;
-/** The width of the hub at the caption's height, in dial units. */
-const CAPTION_WIDTH = 74;
-/** As a fraction of the font size. */
+/** The usable width of the hub at the height of each line, in dial units. */
+const MONTH_WIDTH = 74;
+const CAPTION_WIDTH = 71;
+/** As fractions of the font size, letter spacing included. */
+const MEAN_CAPITAL_WIDTH = 0.77;
 const MEAN_GLYPH_WIDTH = 0.56;
 
 interface HubDateProps {
@@ -52,13 +54,15 @@ const HubDisc = memo(function HubDisc() {
 const HubDate = memo(function HubDate({ position, monthNames, scale }: HubDateProps) {
   const monthIndex = useDerivedValue(() => getMonthIndex(getDayIndexAt(position.get())));
   const dayLabelIndex = useDerivedValue(() => getDayOfMonth(getDayIndexAt(position.get())) - 1);
+  const longestNameLength = Math.max(...monthNames.map((name) => name.length));
+  const monthFontSize = (MONTH_WIDTH / (longestNameLength * MEAN_CAPITAL_WIDTH)) * scale;
   return (
     <>
       <LabelWindow
         labels={monthNames}
         visibleIndex={monthIndex}
         height={Math.round(15 * scale)}
-        textStyle={{ ...styles.month, fontSize: 11 * scale, letterSpacing: 1.1 * scale }}
+        textStyle={{ ...styles.month, fontSize: monthFontSize, letterSpacing: monthFontSize / 10 }}
       />
       <LabelWindow
         labels={DAY_LABELS}
