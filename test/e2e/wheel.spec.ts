@@ -50,6 +50,16 @@ test('a drag turns the dial with the finger and snaps to a day', async ({ page }
   expect(await waitForRestPosition(page)).toBeCloseTo(TODAY_POSITION + 30);
 });
 
+test('the hub shows the day under the pointer', async ({ page }) => {
+  await openPreview(page);
+
+  await dragDial(page, 41);
+
+  await expect(getDial(page).getByText('July', { exact: true })).toBeInViewport({ ratio: 0.9 });
+  await expect(getDial(page).getByText('25', { exact: true })).toBeInViewport({ ratio: 0.9 });
+  await expect(getDial(page).getByText('14', { exact: true })).not.toBeInViewport();
+});
+
 test('the dial wraps across the year’s end in both directions', async ({ page }) => {
   await openPreview(page, '/', { today: '2027-12-25' });
 

@@ -86,7 +86,7 @@ export function TodayScreen({ navigation }: RootScreenProps<'Today'>): ReactNode
           {formatMonthDay(monthDay)}
         </Text>
         <View style={styles.barAction}>
-          {currentMemory && (
+          {currentMemory && !isError && (
             <IconButton
               icon="bell-off"
               variant="enamel"

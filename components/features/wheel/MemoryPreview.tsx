@@ -48,7 +48,7 @@ export function MemoryPreview({
       )}
       {!photo && memory.song && <Vinyl size={printSize * 0.85} />}
       <View style={styles.texts}>
-        <View style={styles.heading}>{heading}</View>
+        {heading && <View style={styles.heading}>{heading}</View>}
         <Text variant={titleVariant} numberOfLines={hasBody ? 1 : Math.min(lineCount + 1, 2)}>
           {getMemoryTitle(memory)}
         </Text>

@@ -30,6 +30,8 @@ import { TextPreview } from './TextPreview';
 import { useCardMetrics } from './useCardMetrics';
 import type { NextReturn, PreviewContent } from './usePreview';
 
+/** The print is this much smaller above the row of the next anniversary. */
+const DIVIDED_PRINT_REDUCTION = 34;
 const PLACEHOLDER_WIDTHS = ['32%', '70%', '88%'] as const;
 
 interface PreviewCardProps {
@@ -49,6 +51,7 @@ export const PreviewCard = memo(function PreviewCard({ monthDay, content, onTurn
   const getMemoryTitle = useMemoryTitle();
   const today = useToday();
   const cardStyle = [styles.card, { height, paddingVertical: padding }];
+  const isRegular = memoryMetrics.bodyLineCount > 1;
   const isToday = monthDay === getMonthDay(today);
   const invitation = isToday
     ? t('card.todayInvitation', { month: monthNames[getMonthIndex(getDayIndex(monthDay))] })
@@ -127,9 +130,9 @@ export const PreviewCard = memo(function PreviewCard({ monthDay, content, onTurn
           <TactilePressable feedback="dim" onPress={openDay} style={styles.upperPart}>
             <MemoryPreview
               memory={memory}
-              heading={heading}
+              heading={isRegular && heading}
               {...memoryMetrics}
-              printSize={memoryMetrics.printSize - 32}
+              printSize={memoryMetrics.printSize - DIVIDED_PRINT_REDUCTION}
               bodyLineCount={0}
             />
           </TactilePressable>
@@ -180,7 +183,7 @@ export const PreviewCard = memo(function PreviewCard({ monthDay, content, onTurn
 
     case 'event': {
       const { year, text, category } = content.event;
-      const hasInvitation = isToday && memoryMetrics.bodyLineCount > 1;
+      const hasInvitation = isToday && isRegular;
       return (
         <Card onPress={openDay} style={cardStyle}>
           <TextPreview

@@ -62,7 +62,7 @@ export const ArrivingMarks = memo(function ArrivingMarks({
       </Animated.View>
       <Animated.View style={[StyleSheet.absoluteFill, glowStyle]}>
         <DialLayer>
-          <G fill="none" stroke={DIAL_PALETTE.dotGlow} strokeOpacity={0.16} strokeLinecap="round">
+          <G fill="none" stroke={DIAL_PALETTE.dotGlow} strokeOpacity={0.2} strokeLinecap="round">
             {GLOW_STEPS.map((step) => (
               <Path key={step} d={paths.dots + paths.ticks} strokeWidth={glowDiameter * step} />
             ))}

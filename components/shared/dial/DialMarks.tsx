@@ -17,7 +17,7 @@ export function DialMarks({ paths, dotDiameter }: DialMarksProps): ReactNode {
       <Path d={paths.ticks} stroke={DIAL_PALETTE.tickGlow} strokeOpacity={0.5} strokeWidth={3} />
       <Path d={paths.ticks} stroke={DIAL_PALETTE.tick} strokeWidth={1.3} />
       <G strokeLinecap="round" stroke={DIAL_PALETTE.dotGlow}>
-        <Path d={paths.dots} strokeOpacity={0.09} strokeWidth={dotDiameter * 2.7} />
+        <Path d={paths.dots} strokeOpacity={0.12} strokeWidth={dotDiameter * 2.7} />
         <Path d={paths.dots} strokeOpacity={0.2} strokeWidth={dotDiameter * 1.7} />
         <Path d={paths.dots} stroke={DIAL_PALETTE.dot} strokeWidth={dotDiameter} testID="dial-dots" />
       </G>
