@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { LocalDate } from '@/types/dates';
-import { getYearsAgo } from '@/utils/anniversaries';
+import { getYearsAgoLabel } from '@/utils/memoryLabels';
 
 import { useToday } from './useToday';
 
@@ -9,9 +9,5 @@ import { useToday } from './useToday';
 export function useYearsAgoLabel(): (date: LocalDate) => string {
   const { t } = useTranslation('memory');
   const today = useToday();
-  return (date) => {
-    if (date === today) return t('today');
-    const yearsAgo = getYearsAgo(date, today);
-    return yearsAgo > 0 ? t('yearsAgo', { count: yearsAgo }) : t('thisYear');
-  };
+  return (date) => getYearsAgoLabel(date, today, t);
 }
