@@ -1,6 +1,3 @@
-// OWNER: resurface
-import type { ViewCapture } from '@/services/viewCapture/types';
-
-export function createFakeViewCapture(): ViewCapture {
-  return {};
+export function createFakeViewCapture() {
+  return { captureJpeg: jest.fn(async () => Uint8Array.of(0xff, 0xd8, 0xff, 0xd9)) };
 }

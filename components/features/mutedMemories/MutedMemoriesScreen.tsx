@@ -1,6 +1,76 @@
-// OWNER: resurface
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { ListScreen } from '@/components/layout/ListScreen';
+import { MemoryRow } from '@/components/shared/MemoryRow';
+import { useMemoryMuting } from '@/components/shared/useMemoryMuting';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ErrorState } from '@/components/ui/ErrorState';
+import { LoadingState } from '@/components/ui/LoadingState';
+import { spacing } from '@/constants/theme';
+import { useMemoryTitle } from '@/hooks/useMemoryTitle';
+import { useGetMutedMemoriesQuery } from '@/store/api/mutedMemoryEndpoints';
 
 export function MutedMemoriesScreen(): ReactNode {
-  return null;
+  const { t } = useTranslation(['reminders', 'memory']);
+  const navigation = useNavigation();
+  const getMemoryTitle = useMemoryTitle();
+  const setMemoryMuted = useMemoryMuting();
+  const { data: memories, isError, refetch } = useGetMutedMemoriesQuery();
+
+  function renderPlaceholder(): ReactNode {
+    if (isError)
+      return (
+        <ErrorState
+          title={t('muted.errorTitle')}
+          message={t('memory:detail.errorMessage')}
+          onAction={refetch}
+        />
+      );
+    if (!memories) return <LoadingState />;
+    return (
+      <EmptyState
+        illustration="muted"
+        title={t('muted.emptyTitle')}
+        message={t('muted.emptyMessage', { action: t('memory:mute.action') })}
+      />
+    );
+  }
+
+  return (
+    <ListScreen
+      title={t('muted.title')}
+      subtitle={memories?.length ? t('muted.subtitle') : undefined}
+      onBack={navigation.goBack}
+      data={memories}
+      keyExtractor={(memory) => memory.id}
+      ListEmptyComponent={<>{renderPlaceholder()}</>}
+      renderItem={({ item: memory }) => (
+        <Card style={styles.card}>
+          <MemoryRow
+            memory={memory}
+            onPress={() => navigation.navigate('MemoryDetail', { memoryId: memory.id })}
+            trailing={
+              <Button
+                variant="text"
+                label={t('muted.unmute')}
+                aria-label={t('muted.unmuteMemory', { title: getMemoryTitle(memory) })}
+                onPress={() => void setMemoryMuted(memory.id, false)}
+                style={styles.button}
+              />
+            }
+          />
+        </Card>
+      )}
+    />
+  );
 }
+
+const styles = StyleSheet.create({
+  card: { marginBottom: spacing.md, paddingVertical: spacing.sm, paddingRight: spacing.xs },
+  button: { maxWidth: '42%' },
+});
