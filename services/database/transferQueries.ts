@@ -13,21 +13,18 @@ export interface JournalTotals {
 }
 
 export async function getJournalTotals(executor: SqlExecutor): Promise<JournalTotals> {
-  const years = await executor.getAllAsync<
-    Record<'year' | 'memoryCount' | 'personalCount' | 'photoCount', number>
-  >(
-    `SELECT CAST(substr(date, 1, 4) AS INTEGER) AS year, count(*) AS memoryCount,
-            sum(kind = 'personal') AS personalCount, sum(json_array_length(photos)) AS photoCount
-     FROM memories WHERE deletedAt IS NULL GROUP BY year`,
+  const [counts] = await executor.getAllAsync<Omit<JournalTotals, 'yearCounts'>>(
+    `SELECT (SELECT count(*) FROM memories WHERE deletedAt IS NULL) AS memoryCount,
+            (SELECT count(DISTINCT value ->> 'id') FROM memories, json_each(photos)
+             WHERE photos != '[]' AND deletedAt IS NULL) AS photoCount`,
     [],
   );
-  return {
-    memoryCount: years.reduce((sum, { memoryCount }) => sum + memoryCount, 0),
-    photoCount: years.reduce((sum, { photoCount }) => sum + photoCount, 0),
-    yearCounts: years
-      .filter(({ personalCount }) => personalCount > 0)
-      .map(({ year, personalCount }) => [year, personalCount]),
-  };
+  const years = await executor.getAllAsync<{ year: number; memoryCount: number }>(
+    `SELECT CAST(substr(date, 1, 4) AS INTEGER) AS year, count(*) AS memoryCount
+     FROM memories WHERE deletedAt IS NULL AND kind = 'personal' GROUP BY year`,
+    [],
+  );
+  return { ...counts!, yearCounts: years.map(({ year, memoryCount }) => [year, memoryCount]) };
 }
 
 /** Returns the versions of those rows of `tableName`, live or deleted, whose id is in `ids`. */

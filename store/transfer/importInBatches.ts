@@ -44,6 +44,10 @@ export async function importInBatches<Entry extends { date: LocalDate }>(
   let batch: PreparedEntry<Entry>[] = [];
   let batchPhotoCount = 0;
 
+  function reportProgress(): void {
+    onProgress({ completedCount: summary.entryDates.length + batch.length, totalCount });
+  }
+
   async function storePhotos(entry: Entry): Promise<Photo[]> {
     const photos: Photo[] = [];
     for (const storePhoto of writer.listPhotoTasks(entry)) {
@@ -62,7 +66,7 @@ export async function importInBatches<Entry extends { date: LocalDate }>(
     summary.photoCount += batchPhotoCount;
     batch = [];
     batchPhotoCount = 0;
-    onProgress({ completedCount: summary.entryDates.length, totalCount });
+    reportProgress();
   }
 
   try {
@@ -74,6 +78,7 @@ export async function importInBatches<Entry extends { date: LocalDate }>(
       const photos = await storePhotos(entry);
       batch.push({ entry, photos });
       batchPhotoCount += photos.length;
+      if (photos.length > 0) reportProgress();
     }
     await commitBatch();
     await writer.finishImport?.();

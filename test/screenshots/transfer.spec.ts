@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import { generateMemories } from '@/dev/journals/generateMemories';
+import { buildMemory, buildPhoto } from '@/test/factories';
 import { captureScreenshots } from '@/test/support/captureScreenshots';
 import { buildDayOneJournal, buildZip } from '@/test/support/importFixtures';
 import { expect, setSwitches, test } from '@/test/support/preview';
@@ -92,4 +93,31 @@ test('export without Premium', async ({ page }) => {
 test('export of an empty journal', async ({ page }) => {
   await openFromSettings(page, 'Export', { journal: 'empty', premium: 'yearly' });
   await captureWhenVisible(page, 'Nothing to pack yet', 'export-empty');
+});
+
+test('import beyond the free limit', async ({ page }) => {
+  await openFromSettings(page, IMPORT_ROW, { journal: 'empty' });
+  const rows = ['2022-10-30', '2022-10-30', '2022-10-30', '2023-03-01', '2024-05-02', '2031-01-01'];
+  await chooseImportFile(
+    page,
+    ['full_date,mood,note', ...rows.map((date) => `${date},good,Walk`)].join('\n'),
+  );
+  await captureWhenVisible(page, '2 more need Premium', 'import-free-limit');
+});
+
+test('restore of one part, then export with a missing photo', async ({ page }) => {
+  await openFromSettings(page, IMPORT_ROW, { journal: 'empty', premium: 'yearly' });
+  const zip = buildZip({
+    'manifest.json': { format: 'volvelle', formatVersion: 1, partNumber: 2 },
+    'memories.json': [buildMemory({ photos: [buildPhoto()] })],
+    ...Object.fromEntries(['categories', 'songs', 'places', 'conflicts'].map((key) => [`${key}.json`, []])),
+  });
+  await chooseImportFile(page, zip);
+  await captureWhenVisible(page, /This is part 2/, 'import-restore');
+  await pressButton(page, 'Restore');
+  await expect(page.getByText('Your past is on the wheel')).toBeVisible();
+
+  await openFromSettings(page, 'Export', { journal: 'empty', premium: 'yearly' });
+  await pressButton(page, 'Export everything');
+  await captureWhenVisible(page, 'Not in the export', 'export-missing-photos');
 });

@@ -81,8 +81,8 @@ export function ImportScreen({ navigation }: RootScreenProps<'Import'>): ReactNo
 
     case 'importing':
       return (
-        <ScrollScreen testID={header.testID} footer={cancelButton}>
-          <ImportOutcome key="outcome" state={state} dateCounts={dateCounts} />
+        <ScrollScreen testID={header.testID} onBack={header.onBack} footer={cancelButton}>
+          <ImportOutcome state={state} dateCounts={dateCounts} />
         </ScrollScreen>
       );
 
@@ -101,7 +101,7 @@ export function ImportScreen({ navigation }: RootScreenProps<'Import'>): ReactNo
       );
       return (
         <ScrollScreen testID={header.testID} onBack={header.onBack} footer={footer}>
-          <ImportOutcome key="outcome" state={state} dateCounts={dateCounts} />
+          <ImportOutcome state={state} dateCounts={dateCounts} />
           <ImportDetails
             journal={journal}
             summary={result.summary}

@@ -7,7 +7,7 @@ import type { PickedFile } from '@/services/transferFiles/types';
 import { useAppDispatch } from '@/store/hooks';
 import type { ImportResult } from '@/store/transfer/importInBatches';
 import { importJournal, previewImport } from '@/store/transfer/importJournal';
-import { throwIfCancelled, yieldToEventLoop } from '@/utils/transfer/checkpoint';
+import { throwIfCancelled, waitUnlessCancelled, yieldToEventLoop } from '@/utils/transfer/checkpoint';
 import { getInterruption, type ImportRefusalReason, ImportRefusedError } from '@/utils/transfer/errors';
 import { parseJournal } from '@/utils/transfer/parseJournal';
 import type { ImportSummary } from '@/utils/transfer/planImport';
@@ -61,16 +61,18 @@ export function useImportFlow(): ImportFlow {
     setState({ step: 'previewing', journal, summary: await dispatch(previewImport(journal)) });
   }
 
+  async function pickFile(signal: AbortSignal): Promise<PickedFile | null> {
+    const file = await transferFiles.pickFile();
+    if (signal.aborted) file?.close();
+    return file;
+  }
+
   async function pickAndParseFile(): Promise<void> {
     const signal = startTask();
     // The picker copies the file before it returns, which takes a while for a large one.
     setState({ step: 'reading' });
-    const file = await transferFiles.pickFile();
-    if (!file || signal.aborted) {
-      file?.close();
-      setState(state);
-      return;
-    }
+    const file = await waitUnlessCancelled(pickFile(signal), signal);
+    if (!file) return setState(state);
     openFile.current?.close();
     openFile.current = file;
     await yieldToEventLoop(signal);

@@ -2,6 +2,13 @@ import './installBuffer';
 
 import JSZip from 'jszip';
 
+import { MEBIBYTE } from '@/constants/transfer';
+
+import { yieldToEventLoop } from '../checkpoint';
+
+/** jszip compresses a chunk synchronously, so the UI gets a turn between chunks. */
+const CHUNK_BYTES = MEBIBYTE;
+
 export interface ZipInput {
   name: string;
   /** Called when the file's turn comes, so that one file is in memory at a time. */
@@ -31,13 +38,16 @@ class LazyFileStream {
   resume(): void {
     if (this.hasStarted) return;
     this.hasStarted = true;
-    this.input
-      .read()
-      .then((bytes) => {
-        this.listeners.get('data')?.(bytes);
-        this.listeners.get('end')?.();
-      })
-      .catch(this.onError);
+    this.emitContent().catch(this.onError);
+  }
+
+  private async emitContent(): Promise<void> {
+    const bytes = await this.input.read();
+    for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
+      if (offset > 0) await yieldToEventLoop();
+      this.listeners.get('data')?.(bytes.subarray(offset, offset + CHUNK_BYTES));
+    }
+    this.listeners.get('end')?.();
   }
 }
 

@@ -1,5 +1,7 @@
 import moment from 'moment';
 
+import { isLocalDate } from '@/utils/dates';
+
 import { ImportRefusedError } from '../errors';
 
 /** ISO 8601, then what spreadsheets write in its place. Separators are normalized to spaces. */
@@ -62,6 +64,7 @@ export function parseDateColumn(values: string[]): (string | null)[] {
 
 /** Maps each format that fits `value` to the date that it gives. */
 function listReadings(value: string): Map<string, string> {
+  if (isLocalDate(value)) return new Map([['YYYY MM DD', value]]);
   const formats = /^\s*\d{4}/.test(value)
     ? DATE_FORMATS.filter((format) => format.startsWith('YYYY'))
     : DATE_FORMATS;

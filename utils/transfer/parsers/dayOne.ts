@@ -15,6 +15,7 @@ const attachmentsSchema = z
   .array(
     z.object({ identifier: optionalString, md5: optionalString, orderInEntry: optionalNumber }).catch({}),
   )
+  .default([])
   .catch([]);
 
 const entrySchema = z.object({

@@ -17,6 +17,14 @@ test('ends the note with the mood and the activities', async () => {
   ]);
 });
 
+test('orders the rows of a date by their 12-hour or 24-hour time', async () => {
+  const times = ['12:05 AM', '9:00 am', '12:30 PM', '14:03', '9:00\u202FPM'];
+
+  const { entries } = await parseRows(...times.map((time) => `2022-10-30,,,${time},good,,,`));
+
+  expect(entries.map(({ createdAt }) => new Date(createdAt).getHours())).toEqual([0, 9, 12, 14, 21]);
+});
+
 test('maps columns by their header', async () => {
   const { entries } = await parseContent('note,scales,mood,full_date\nSlept,Sleep: 8/10,rad,2022-10-30');
 

@@ -1,5 +1,3 @@
-import moment from 'moment';
-
 import { ImportRefusedError } from '../errors';
 import { convertHtmlToPlainText, escapeLiteralLessThan } from '../markup/html';
 import { normalizeWhitespace } from '../markup/plainText';
@@ -51,10 +49,9 @@ function parseRow(fields: string[], columnNames: string[], date: string): Source
     '<br>',
   );
   const note = convertHtmlToPlainText(noteHtml);
-  const time = moment(`${date} ${getField('time')}`, 'YYYY-MM-DD h:mm a', 'en');
   return {
     date,
-    createdAt: (time.isValid() ? time : moment(date, 'YYYY-MM-DD', 'en')).valueOf(),
+    createdAt: getCreationTime(date, getField('time')),
     text: {
       heading: normalizeWhitespace(getField('note_title')),
       body: [note.heading, note.body].filter(Boolean).join('\n\n'),
@@ -67,6 +64,14 @@ function parseRow(fields: string[], columnNames: string[], date: string): Source
     photos: [],
     skippedAttachments: [],
   };
+}
+
+/** The time only orders the entries of a date, so an unreadable one counts as midnight. */
+function getCreationTime(date: string, time: string): number {
+  const [, hour = '0', minute = '0', meridiem] =
+    /^(\d{1,2})[:.](\d{2})(?::\d{2})?\s*([ap])?/i.exec(time) ?? [];
+  const hourOfDay = meridiem ? (Number(hour) % 12) + (meridiem.toLowerCase() === 'p' ? 12 : 0) : Number(hour);
+  return new Date(`${date}T12:00:00`).setHours(hourOfDay, Number(minute));
 }
 
 function splitList(field: string): string[] {

@@ -93,8 +93,9 @@ export class EntryCollector {
   }
 
   private deriveEntryId({ sourceId, date, text, details, photos }: SourceEntry): string {
-    const content = JSON.stringify([date, text.heading, text.body, details, photos.map(({ size }) => size)]);
-    const key = sourceId ? `id:${sourceId}` : `content:${content}`;
+    const key = sourceId
+      ? `id:${sourceId}`
+      : `content:${JSON.stringify([date, text.heading, text.body, details, photos.map(({ size }) => size)])}`;
     const occurrenceIndex = this.occurrenceCounts.get(key) ?? 0;
     this.occurrenceCounts.set(key, occurrenceIndex + 1);
     return deriveImportId(`${this.journal.format}:${occurrenceIndex}:${key}`);

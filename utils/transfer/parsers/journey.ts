@@ -20,7 +20,7 @@ const entrySchema = z.object({
   text: z.string().nullish(),
   type: optionalString,
   tags: tagsSchema,
-  photos: z.array(z.string()).catch([]),
+  photos: z.array(z.string()).default([]).catch([]),
   address: optionalString,
   lat: optionalNumber,
   lon: optionalNumber,

@@ -7,4 +7,4 @@ export function lenient<Schema extends z.ZodType>(schema: Schema): z.ZodCatch<z.
 
 export const optionalString = lenient(z.string());
 export const optionalNumber = lenient(z.number());
-export const tagsSchema = z.array(z.coerce.string()).catch([]);
+export const tagsSchema = z.array(z.coerce.string()).default([]).catch([]);
