@@ -1,6 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { getDrafts } from '@/services/database/draftStorage';
+import { memoryTable } from '@/services/database/tables';
 import { createDateFormatter } from '@/utils/dateFormatter';
+
+import { renderApplication } from './renderApplication';
 
 const { formatDate, monthNames } = createDateFormatter('en', 'US');
 
@@ -14,7 +18,7 @@ export function findEditorTitle() {
 
 /** Presses the add button of the current screen. */
 export async function openEditor() {
-  const addButtons = await screen.findAllByRole('button', { name: 'Add a memory' });
+  const addButtons = await screen.findAllByRole('button', { name: /^Add a memory/ });
   await fireEvent.press(addButtons.at(-1));
   await findEditorTitle();
 }
@@ -50,4 +54,30 @@ export async function saveMemory(fields: Parameters<typeof fillEditor>[0]) {
   await fillEditor(fields);
   await pressButton('Save');
   await waitForEditorToClose();
+}
+
+/** Renders the app with the Editor open on `memory`, which is added to the journal. */
+export async function renderEditorOf(memory, { memories = [], ...options } = {}) {
+  const result = await renderApplication({
+    ...options,
+    memories: [memory, ...memories],
+    path: `memory/${memory.id}`,
+  });
+  await pressButton('Edit');
+  await findEditorTitle();
+  return result;
+}
+
+/** Ends the process without closing any screen, and starts the app again on the same storage. */
+export async function relaunchApplication(services, path?: string) {
+  await screen.unmount();
+  await renderApplication({ services, path });
+}
+
+export function readMemories({ database }) {
+  return memoryTable.select(database, 'WHERE deletedAt IS NULL ORDER BY createdAt, date');
+}
+
+export function readDrafts({ database }) {
+  return getDrafts(database);
 }
