@@ -35,20 +35,20 @@ test('a premium export shares a ZIP with memories.json and the photos, and the c
 
 test('opens the Paywall when a free user exports', async () => {
   await renderApplication({ path: 'settings', memories: [buildMemory()] });
-  await pressButton('Export');
 
-  await pressButton('Export with Premium');
+  await pressButton('Export');
 
   expect(await screen.findByText('Volvelle Premium')).toBeOnTheScreen();
 });
 
 test('says so when the disk fills during an export', async () => {
   const { services } = await renderApplication({
-    path: 'export',
+    path: 'settings',
     isPremium: true,
     memories: [buildMemory()],
   });
   services.transferFiles.freeByteCount = 100;
+  await pressButton('Export');
 
   await pressButton('Export everything');
 
@@ -76,4 +76,13 @@ test('names the cause when a file is refused', async () => {
   await chooseFile('full_date,mood,note\n01/02/2022,good,Hello');
 
   expect(await screen.findByText(/“01\/02\/2022” could be day first or month first/)).toBeOnTheScreen();
+});
+
+test('offers the whole file after a purchase from the preview', async () => {
+  await chooseFile(buildDayOneJournal({ text: 'Lake' }, { text: 'Same date' }));
+
+  await pressButton('See Premium');
+  await pressButton('Continue with Yearly');
+
+  expect(await screen.findByText('2 entries come in')).toBeOnTheScreen();
 });

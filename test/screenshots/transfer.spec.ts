@@ -4,7 +4,7 @@ import { generateMemories } from '@/dev/journals/generateMemories';
 import { buildMemory, buildPhoto } from '@/test/factories';
 import { captureScreenshots } from '@/test/support/captureScreenshots';
 import { buildDayOneJournal, buildZip } from '@/test/support/importFixtures';
-import { expect, setSwitches, test } from '@/test/support/preview';
+import { expect, setPageVisibility, setSwitches, test } from '@/test/support/preview';
 import { chooseImportFile, openFromSettings, pressButton } from '@/test/support/transferPreview';
 
 const IMPORT_ROW = 'Bring in another journal';
@@ -85,8 +85,12 @@ test('export with Premium', async ({ page }) => {
   await captureWhenVisible(page, 'Your export is ready', 'export-finished');
 });
 
-test('export without Premium', async ({ page }) => {
-  await openFromSettings(page, 'Export', {});
+test('export after Premium lapses', async ({ page }) => {
+  await openFromSettings(page, 'Export', { premium: 'yearly' });
+  await setSwitches(page, { premium: 'lapsed' });
+  await setPageVisibility(page, 'hidden');
+  await setPageVisibility(page, 'visible');
+  await pressButton(page, 'Continue for free');
   await captureWhenVisible(page, 'Export with Premium', 'export-locked');
 });
 

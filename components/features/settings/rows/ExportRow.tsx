@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 
 import { SectionRow } from '@/components/ui/SectionRow';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { usePaywall } from '@/hooks/usePaywall';
 import { useAppSelector } from '@/store/hooks';
-import { selectIsPremium } from '@/store/slices/entitlement/entitlementSlice';
 
 export function ExportRow(): ReactNode {
   const { t } = useTranslation('transfer');
   const navigation = useNavigation();
   const { formatTimestamp } = useDateFormatter();
-  const isPremium = useAppSelector(selectIsPremium);
+  const { isPremium, runWithPremium } = usePaywall();
   const lastExportAt = useAppSelector((state) => state.settings.lastExportAt);
   return (
     <SectionRow
@@ -21,7 +21,7 @@ export function ExportRow(): ReactNode {
         lastExportAt === null ? undefined : t('export.lastExported', { date: formatTimestamp(lastExportAt) })
       }
       isLocked={!isPremium}
-      onPress={() => navigation.navigate('Export')}
+      onPress={() => runWithPremium('export', () => navigation.navigate('Export'))}
     />
   );
 }
