@@ -1,28 +1,28 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 
+import { coalesceRuns } from '@/utils/coalesceRuns';
+
 import { applicationResumed, applicationStarted, journalChanged } from '../actions';
 import { reconcileReminders } from '../slices/reminders/reconcileReminders';
 import { remindersReconciled, type RemindersState } from '../slices/reminders/remindersSlice';
 import { settingsChanged } from '../slices/settings/settingsSlice';
 import { todayChanged } from '../slices/today/todaySlice';
-import type { StartListening } from '../types';
+import type { AppDispatch, AppThunk, StartListening } from '../types';
 
 const FAILED_STATE: RemindersState = { status: 'failed', nextDate: null };
 
+function refreshReminders(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, services) => {
+    const outcome = await reconcileReminders(services, getState().settings).catch(() => FAILED_STATE);
+    dispatch(remindersReconciled(outcome));
+  };
+}
+
 export function registerReminderListeners(startListening: StartListening): void {
-  // Runs never overlap, and a burst of changes during one run causes one more.
-  let lastRun = Promise.resolve();
+  const requestRefresh = coalesceRuns((dispatch: AppDispatch) => dispatch(refreshReminders()));
 
   startListening({
     matcher: isAnyOf(applicationStarted, applicationResumed, journalChanged, todayChanged, settingsChanged),
-    effect(_action, { cancelActiveListeners, dispatch, extra, getState, signal }) {
-      cancelActiveListeners();
-      lastRun = lastRun.then(async () => {
-        if (signal.aborted) return;
-        const outcome = await reconcileReminders(extra, getState().settings).catch(() => FAILED_STATE);
-        dispatch(remindersReconciled(outcome));
-      });
-      return lastRun;
-    },
+    effect: (_action, { dispatch }) => requestRefresh(dispatch),
   });
 }

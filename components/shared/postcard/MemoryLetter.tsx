@@ -18,6 +18,8 @@ const COMPACT_TEXT_HEIGHT = 190;
 /** A title up to this length fits on one line. */
 const SHORT_TITLE_LENGTH = 16;
 const TITLE_LINE_COUNT = 2;
+/** Fewer lines than an excerpt fills, so that a long note ends in an ellipsis. */
+const MAX_LINE_COUNT = 9;
 
 interface MemoryLetterProps {
   memory: Pick<MemorySummary, 'date' | 'kind' | 'title' | 'excerpt' | 'song' | 'place'>;
@@ -43,7 +45,7 @@ export function MemoryLetter({ memory, height, allowFontScaling }: MemoryLetterP
   const titleLineCount = title.length <= SHORT_TITLE_LENGTH ? 1 : TITLE_LINE_COUNT;
   const noteHeight = textHeight - (title === '' ? 0 : titleLineCount * titleLineHeight);
   const countLines = (availableHeight: number, lineHeight: number): number =>
-    Math.max(Math.floor(availableHeight / lineHeight), 1);
+    Math.min(Math.max(Math.floor(availableHeight / lineHeight), 1), MAX_LINE_COUNT);
 
   return (
     <View style={styles.letter}>
