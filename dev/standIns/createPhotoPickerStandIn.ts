@@ -26,5 +26,6 @@ export function createPhotoPickerStandIn(): PhotoPicker {
   return {
     pickFromLibrary: () => chooseFiles(true),
     takePhoto: async () => (getSwitch('camera') === 'denied' ? 'denied' : chooseFiles(false)),
+    recoverPendingImages: async () => [],
   };
 }

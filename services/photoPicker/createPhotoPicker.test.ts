@@ -1,8 +1,14 @@
-import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import {
+  getPendingResultAsync,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker';
 
 import { createPhotoPicker } from './createPhotoPicker';
 
 jest.mock('expo-image-picker', () => ({
+  getPendingResultAsync: jest.fn(),
   launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
   requestCameraPermissionsAsync: jest.fn(),
@@ -51,4 +57,14 @@ test('does not open the camera when the permission is denied', async () => {
 
   expect(await createPhotoPicker().takePhoto()).toBe('denied');
   expect(launchCameraAsync).not.toHaveBeenCalled();
+});
+
+test.each([
+  ['a result', RESULT, 1],
+  ['an error', { code: 'ERR_FAILED_TO_READ', message: 'Failed to read the file' }, 0],
+  ['nothing', null, 0],
+])('recovers the images when %s is pending', async (_name, pendingResult, expectedCount) => {
+  getPendingResultAsync.mockResolvedValue(pendingResult);
+
+  expect(await createPhotoPicker().recoverPendingImages()).toHaveLength(expectedCount);
 });

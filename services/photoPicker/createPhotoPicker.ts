@@ -1,4 +1,5 @@
 import {
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
@@ -31,6 +32,10 @@ export function createPhotoPicker(): PhotoPicker {
     async takePhoto() {
       const { granted } = await requestCameraPermissionsAsync();
       return granted ? toSourceImages(await launchCameraAsync(IMAGE_OPTIONS)) : 'denied';
+    },
+    async recoverPendingImages() {
+      const result = await getPendingResultAsync().catch(() => null);
+      return result && 'assets' in result ? toSourceImages(result) : [];
     },
   };
 }

@@ -9,10 +9,12 @@ export interface SourceImage {
   release: () => void;
 }
 
-/** Both methods resolve to an empty array if the user cancels. */
+/** The pickers resolve to an empty array if the user cancels. */
 export interface PhotoPicker {
   /** Opens the system's photo picker, which needs no permission. */
   pickFromLibrary(maxCount: number): Promise<SourceImage[]>;
   /** Asks for the camera permission on first use. */
   takePhoto(): Promise<SourceImage[] | 'denied'>;
+  /** Returns, once, the result of a picker that was still open when Android ended the app. Never rejects. */
+  recoverPendingImages(): Promise<SourceImage[]>;
 }

@@ -1,3 +1,5 @@
+import { unzipSync } from 'fflate';
+import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 
 import { createCameraJpeg } from '@/test/support/createCameraJpeg';
@@ -10,15 +12,18 @@ import {
   pickPhotos,
 } from '@/test/support/editorSteps';
 import { expect, openPreview, test } from '@/test/support/preview';
+import { openFromSettings } from '@/test/support/transferPreview';
 
 const getTileImage = (page, name) => page.getByRole('button', { name }).locator('img');
 
-async function readTileBytes(page, name) {
-  const bytes = await getTileImage(page, name).evaluate(async (image) => {
-    const response = await fetch(image.src);
-    return [...new Uint8Array(await response.arrayBuffer())];
-  });
-  return Buffer.from(bytes);
+/** Returns the first photo record of an export, and its file. */
+async function exportFirstPhoto(page) {
+  await openFromSettings(page, 'Export', { journal: 'empty', premium: 'yearly' });
+  const download = page.waitForEvent('download');
+  await clickButton(page, 'Export everything');
+  const files = unzipSync(await readFile(await (await download).path()));
+  const [record] = JSON.parse(Buffer.from(files['photos.json']).toString());
+  return { record, bytes: files[record.localUri] };
 }
 
 test('a memory with photos dated five years ago is badged after a restart', async ({ page }) => {
@@ -49,8 +54,13 @@ test('a sideways camera JPEG is stored upright at 1536×2048, without GPS tags',
   await openEditor(page);
 
   await pickPhotos(page, cameraJpeg);
+  await expect(page.getByText('1 of 10')).toBeVisible();
+  await clickButton(page, 'Save');
+  await expect(page.getByText(/^Saved to/)).toBeVisible();
 
-  const metadata = await sharp(await readTileBytes(page, 'Photo 1 of 1')).metadata();
+  const { record, bytes } = await exportFirstPhoto(page);
+  const metadata = await sharp(bytes).metadata();
+  expect(record).toMatchObject({ width: 1536, height: 2048 });
   expect(metadata).toMatchObject({ format: 'jpeg', width: 1536, height: 2048 });
   expect(metadata.exif).toBeUndefined();
 });

@@ -7,5 +7,6 @@ export function createFakePhotoPicker() {
   return {
     pickFromLibrary: jest.fn(async (_maxCount: number) => [buildSourceImage('library')]),
     takePhoto: jest.fn(async () => [buildSourceImage('camera')]),
+    recoverPendingImages: jest.fn(async () => []),
   };
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DeleteMemorySheet } from '@/components/shared/DeleteMemorySheet';
@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import type { RootScreenProps, RootStackParamList } from '@/types/navigation';
 
 import type { DraftController } from './useDraft';
+import { useSheetVisibility } from './useSheetVisibility';
 
 interface DeleteMemoryButtonProps {
   memoryId: string;
@@ -16,7 +17,7 @@ interface DeleteMemoryButtonProps {
 export function DeleteMemoryButton({ memoryId, controller }: DeleteMemoryButtonProps): ReactNode {
   const { t } = useTranslation('common');
   const navigation = useNavigation<RootScreenProps<'Editor'>['navigation']>();
-  const [isConfirming, setIsConfirming] = useState(false);
+  const { isVisible, openSheet, closeSheet } = useSheetVisibility();
 
   /** Also closes the deleted memory's detail screen. The stored draft stays, so Undo restores unsaved changes. */
   function closeEditor(): void {
@@ -32,16 +33,11 @@ export function DeleteMemoryButton({ memoryId, controller }: DeleteMemoryButtonP
 
   return (
     <>
-      <Button
-        variant="text"
-        icon="trash-2"
-        label={t('actions.delete')}
-        onPress={() => setIsConfirming(true)}
-      />
+      <Button variant="text" icon="trash-2" label={t('actions.delete')} onPress={openSheet} />
       <DeleteMemorySheet
         memoryId={memoryId}
-        isVisible={isConfirming}
-        onClose={() => setIsConfirming(false)}
+        isVisible={isVisible}
+        onClose={closeSheet}
         onDeleted={closeEditor}
       />
     </>

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -31,6 +31,7 @@ import { TextFields } from './TextFields';
 import { useDraft } from './useDraft';
 import { useDraftActions } from './useDraftActions';
 import { useExclusiveDraft } from './useExclusiveDraft';
+import { useSheetVisibility } from './useSheetVisibility';
 
 interface EditorFormProps {
   session: EditorSession;
@@ -48,7 +49,7 @@ export function EditorForm({ session, isResumed, onOpenSession }: EditorFormProp
   const controller = useDraft(session);
   const actions = useDraftActions(controller, memory, onOpenSession);
   const photoImport = usePhotoImport(controller);
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const discardSheet = useSheetVisibility();
   const { draft, hasChanges, autosaveStatus, updateDraft } = controller;
   const isImporting = photoImport.pendingCount > 0;
   const canSwitchDraft = autosaveStatus !== 'failed' && !isImporting;
@@ -99,7 +100,7 @@ export function EditorForm({ session, isResumed, onOpenSession }: EditorFormProp
           <ResumedDraftBanner
             isEdit={memory !== null}
             onStartNew={() => onOpenSession()}
-            onDiscard={() => setIsConfirmingDiscard(true)}
+            onDiscard={discardSheet.openSheet}
           />
         )}
         <View style={styles.chips}>
@@ -115,11 +116,7 @@ export function EditorForm({ session, isResumed, onOpenSession }: EditorFormProp
           onAddToMemory={isImporting ? undefined : actions.addToMemory}
         />
         <TextFields title={draft.title} note={draft.note} onChange={updateDraft} />
-        <PhotosSection
-          photos={draft.photos}
-          photoImport={photoImport}
-          onChange={(photos) => updateDraft({ photos })}
-        >
+        <PhotosSection photos={draft.photos} photoImport={photoImport} onChange={updateDraft}>
           <CaptureDateNotice draft={draft} onChange={updateDraft} />
         </PhotosSection>
         <SectionGroup variant="inset">
@@ -132,16 +129,16 @@ export function EditorForm({ session, isResumed, onOpenSession }: EditorFormProp
               variant="text"
               tone="secondary"
               label={t(memory ? 'discard.changes.action' : 'discard.draft.action')}
-              onPress={() => setIsConfirmingDiscard(true)}
+              onPress={discardSheet.openSheet}
             />
           )}
           {memory && <DeleteMemoryButton memoryId={memory.id} controller={controller} />}
         </View>
       </KeyboardAwareContainer>
       <DiscardDraftSheet
-        isVisible={isConfirmingDiscard}
+        isVisible={discardSheet.isVisible}
         isEdit={memory !== null}
-        onClose={() => setIsConfirmingDiscard(false)}
+        onClose={discardSheet.closeSheet}
         onDiscard={actions.discardDraft}
       />
       <CloseGuard controller={controller} isImporting={isImporting} />

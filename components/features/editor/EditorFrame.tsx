@@ -22,8 +22,12 @@ export function EditorFrame({ headerContent, children }: EditorFrameProps): Reac
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.backdrop, { paddingTop: insets.top + spacing.sm }]}>
-      <View onAccessibilityEscape={navigation.goBack} style={styles.page}>
+    <View style={styles.backdrop}>
+      <View style={styles.scrim} />
+      <View
+        onAccessibilityEscape={navigation.goBack}
+        style={[styles.page, { marginTop: insets.top + spacing.sm }]}
+      >
         <Grain />
         <View style={styles.header}>
           <IconButton icon="x" label={t('close')} onPress={navigation.goBack} />
@@ -35,15 +39,17 @@ export function EditorFrame({ headerContent, children }: EditorFrameProps): Reac
   );
 }
 
-const useStyles = createThemedStyles(({ colors, colorScheme, radii, shadows }) => ({
-  backdrop: { flex: 1, backgroundColor: colorScheme === 'light' ? colors.borderStrong : colors.surface },
+const useStyles = createThemedStyles(({ colors, colorScheme, radii }) => ({
+  backdrop: { flex: 1, backgroundColor: colors.surface },
+  scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
   page: {
     flex: 1,
     overflow: 'hidden',
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colorScheme === 'light' ? colors.surface : colors.background,
-    boxShadow: shadows.floating,
+    borderTopWidth: 1,
+    borderColor: colors.border,
   },
   header: {
     flexDirection: 'row',

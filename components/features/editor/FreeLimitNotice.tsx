@@ -10,6 +10,15 @@ import { selectIsPremium } from '@/store/slices/entitlement/entitlementSlice';
 import type { Draft } from '@/types/drafts';
 import type { MemoryDetails } from '@/types/journal';
 
+const MAX_QUOTED_LENGTH = 48;
+
+/** An untitled memory is named by its note's first line, which can be long. */
+function shortenTitle(title: string): string {
+  const codePoints = Array.from(title);
+  if (codePoints.length <= MAX_QUOTED_LENGTH) return title;
+  return `${codePoints.slice(0, MAX_QUOTED_LENGTH).join('').trimEnd()}…`;
+}
+
 interface FreeLimitNoticeProps {
   draft: Draft;
   memory: MemoryDetails | null;
@@ -33,7 +42,7 @@ export function FreeLimitNotice({ draft, memory, onAddToMemory }: FreeLimitNotic
       icon="bookmark"
       title={t('freeLimit.title')}
       message={t(memory ? 'freeLimit.moveMessage' : 'freeLimit.addMessage', {
-        title: getMemoryTitle(occupyingMemory),
+        title: shortenTitle(getMemoryTitle(occupyingMemory)),
       })}
       actionLabel={t('freeLimit.add')}
       onAction={canAdd ? () => onAddToMemory(occupyingMemory.id) : undefined}

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 
 import { autosaveDraft } from '@/store/draftWrites';
 import { useAppDispatch } from '@/store/hooks';
@@ -33,15 +33,18 @@ export function useDraft(session: EditorSession): DraftController {
   const isLocked = useRef(false);
   const hasChanges = hasUnsavedChanges(draft, session.memory);
 
-  function updateDraft(changes: Partial<Draft>): void {
-    if (isLocked.current) return;
-    latestDraft.current = { ...latestDraft.current, ...changes };
-    setDraft(latestDraft.current);
-    dispatch(autosaveDraft(latestDraft.current, session.memory)).then(
-      () => setLastWrite('stored'),
-      () => setLastWrite('failed'),
-    );
-  }
+  const updateDraft = useCallback(
+    (changes: Partial<Draft>) => {
+      if (isLocked.current) return;
+      latestDraft.current = { ...latestDraft.current, ...changes };
+      setDraft(latestDraft.current);
+      dispatch(autosaveDraft(latestDraft.current, session.memory)).then(
+        () => setLastWrite('stored'),
+        () => setLastWrite('failed'),
+      );
+    },
+    [dispatch, session.memory],
+  );
 
   async function consumeDraft(operation: (draft: Draft) => Promise<boolean>): Promise<void> {
     if (isLocked.current) return;

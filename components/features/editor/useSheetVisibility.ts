@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 interface SheetVisibility {
@@ -8,14 +9,13 @@ interface SheetVisibility {
   closeSheet(): void;
 }
 
+/** A sheet is a native modal, so it hides while a share or a link shows another screen above the Editor. */
 export function useSheetVisibility(): SheetVisibility {
-  const [isVisible, setIsVisible] = useState(false);
-  return {
-    isVisible,
-    openSheet() {
-      Keyboard.dismiss();
-      setIsVisible(true);
-    },
-    closeSheet: () => setIsVisible(false),
-  };
+  const isFocused = useIsFocused();
+  const [isOpen, setIsOpen] = useState(false);
+  const openSheet = useCallback(() => {
+    Keyboard.dismiss();
+    setIsOpen(true);
+  }, []);
+  return { isVisible: isOpen && isFocused, openSheet, closeSheet: () => setIsOpen(false) };
 }

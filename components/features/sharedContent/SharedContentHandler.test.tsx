@@ -71,6 +71,16 @@ test('an open draft is still there after the shared one is closed', async () => 
   expect(await screen.findByRole('button', { name: '1 other draft' })).toBeVisible();
 });
 
+test('two shares in a row each get an Editor', async () => {
+  const { services } = await renderApplication();
+  await act(() => ['First', 'Second'].forEach((text) => services.sharedContent.sendShare({ text })));
+  await screen.findByDisplayValue('Second');
+
+  await pressButton('Close');
+
+  expect(await screen.findByDisplayValue('First')).toBeVisible();
+});
+
 test('images over the limit are reported', async () => {
   await launchWithShare({ images: buildImages(13) });
 

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { memo, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
@@ -6,6 +6,7 @@ import { useSharedValue } from 'react-native-reanimated';
 import { Icon } from '@/components/ui/Icon';
 import { PhotoFrame } from '@/components/ui/PhotoFrame';
 import { TactilePressable } from '@/components/ui/TactilePressable';
+import { Text } from '@/components/ui/Text';
 import { MAX_PHOTO_COUNT } from '@/constants/limits';
 import { spacing } from '@/constants/theme';
 import { createThemedStyles, useTheme } from '@/hooks/useTheme';
@@ -18,13 +19,13 @@ import { PhotoTile } from './PhotoTile';
 interface PhotoGridProps {
   photos: DraftPhoto[];
   pendingCount: number;
-  onChange: (photos: DraftPhoto[]) => void;
+  onChange: (changes: { photos: DraftPhoto[] }) => void;
   onPhotoPress: (index: number) => void;
   onAddPress: () => void;
 }
 
-/** The photos, then either the placeholders of those being imported or the add button. */
-export function PhotoGrid(props: PhotoGridProps): ReactNode {
+/** The photos, then either the placeholders of those being imported or the add button. Memoized for typing. */
+export const PhotoGrid = memo(function PhotoGrid(props: PhotoGridProps): ReactNode {
   const { photos, pendingCount, onChange } = props;
   const { t } = useTranslation('editor');
   const styles = useStyles();
@@ -35,6 +36,7 @@ export function PhotoGrid(props: PhotoGridProps): ReactNode {
 
   const tileSize = getTileSize(width);
   const canAdd = pendingCount === 0 && photos.length < MAX_PHOTO_COUNT;
+  const isEmpty = photos.length + pendingCount === 0;
   const tileCount = photos.length + pendingCount + Number(canAdd);
 
   function getTileStyle(index: number): ViewStyle {
@@ -45,7 +47,7 @@ export function PhotoGrid(props: PhotoGridProps): ReactNode {
   return (
     <View
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
-      style={{ height: getGridHeight(tileCount, tileSize) }}
+      style={!isEmpty && { height: getGridHeight(tileCount, tileSize) }}
     >
       {photos.map((photo, index) => (
         <PhotoTile
@@ -55,9 +57,9 @@ export function PhotoGrid(props: PhotoGridProps): ReactNode {
           photoCount={photos.length}
           size={tileSize}
           displayOrder={displayOrder}
-          onMove={(toIndex) => onChange(moveItem(photos, index, toIndex))}
+          onMove={(toIndex) => onChange({ photos: moveItem(photos, index, toIndex) })}
           onPress={() => props.onPhotoPress(index)}
-          onAction={(action) => onChange(applyPhotoAction(photos, index, action))}
+          onAction={(action) => onChange({ photos: applyPhotoAction(photos, index, action) })}
         />
       ))}
       {Array.from({ length: pendingCount }, (_, index) => (
@@ -73,17 +75,23 @@ export function PhotoGrid(props: PhotoGridProps): ReactNode {
         <TactilePressable
           aria-label={t('photos.add')}
           onPress={props.onAddPress}
-          style={[styles.addTile, getTileStyle(photos.length)]}
+          style={[styles.addTile, isEmpty ? styles.addRow : getTileStyle(photos.length)]}
         >
           <Icon name="image-plus" size={26} tone="secondary" />
+          {isEmpty && (
+            <Text variant="label" tone="secondary">
+              {t('photos.add')}
+            </Text>
+          )}
         </TactilePressable>
       )}
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors, radii }) => ({
   fill: { flex: 1 },
+  addRow: { minHeight: 72, flexDirection: 'row', gap: spacing.iconGap, borderRadius: radii.card },
   addTile: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -83,6 +83,15 @@ describe('adding', () => {
     expect(await screen.findByText(/Those photos couldn’t be loaded/)).toBeVisible();
   });
 
+  test('adds the photo that was being taken when the system ended the app', async () => {
+    const { services } = await renderApplication();
+    services.photoPicker.recoverPendingImages.mockResolvedValueOnce([buildSourceImage()]);
+
+    await openEditor();
+
+    expect(await screen.findByText('1 of 10')).toBeVisible();
+  });
+
   test('asks before closing during an import', async () => {
     const { services } = await renderApplication();
     jest.spyOn(services.photos, 'importPhoto').mockReturnValue(new Promise(() => {}));

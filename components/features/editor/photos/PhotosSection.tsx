@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useCallback, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,14 +11,14 @@ import { useServices } from '@/hooks/useServices';
 import type { DraftPhoto } from '@/types/drafts';
 
 import { useSheetVisibility } from '../useSheetVisibility';
-import { applyPhotoAction, listPhotoActions, PHOTO_ACTION_ICONS } from './photoActions';
+import { applyPhotoAction, listPhotoActions, PHOTO_ACTION_ICONS, type PhotoAction } from './photoActions';
 import { PhotoGrid } from './PhotoGrid';
 import type { PhotoImport, PhotoSource } from './usePhotoImport';
 
 interface PhotosSectionProps {
   photos: DraftPhoto[];
   photoImport: PhotoImport;
-  onChange: (photos: DraftPhoto[]) => void;
+  onChange: (changes: { photos: DraftPhoto[] }) => void;
   /** Shown between the heading and the photos. */
   children?: ReactNode;
 }
@@ -32,10 +32,19 @@ export function PhotosSection({ photos, photoImport, onChange, children }: Photo
   // The count is copied so that the sheet keeps its content while it closes.
   const [selection, setSelection] = useState({ index: 0, photoCount: 1 });
   const { pendingCount, pickerFailure } = photoImport;
+  const { openSheet: openActionSheet } = actionSheet;
 
-  function openActions(index: number): void {
-    setSelection({ index, photoCount: photos.length });
-    actionSheet.openSheet();
+  const openActions = useCallback(
+    (index: number) => {
+      setSelection({ index, photoCount: photos.length });
+      openActionSheet();
+    },
+    [openActionSheet, photos.length],
+  );
+
+  function applyAction(action: PhotoAction): void {
+    // A second tap while the sheet closes would apply to the next photo.
+    if (actionSheet.isVisible) onChange({ photos: applyPhotoAction(photos, selection.index, action) });
   }
 
   function launchChosenPicker(): void {
@@ -93,9 +102,7 @@ export function PhotosSection({ photos, photoImport, onChange, children }: Photo
           icon: PHOTO_ACTION_ICONS[action],
           isDestructive: action === 'remove',
         }))}
-        onSelect={(action) =>
-          actionSheet.isVisible && onChange(applyPhotoAction(photos, selection.index, action))
-        }
+        onSelect={applyAction}
       />
     </View>
   );

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { MAX_PHOTO_COUNT } from '@/constants/limits';
 import { useServices } from '@/hooks/useServices';
@@ -36,11 +36,14 @@ export function usePhotoImport({ getDraft, updateDraft }: DraftController): Phot
     if (isMounted.current) updateDraft(changes);
   }
 
-  async function pickImages(source: PhotoSource, maxCount: number): Promise<SourceImage[]> {
+  const countFreeSlots = (): number => Math.max(MAX_PHOTO_COUNT - getDraft().photos.length, 0);
+
+  async function pickImages(source: PhotoSource): Promise<SourceImage[]> {
+    setPickerFailure(null);
     try {
       const result = await (source === 'camera'
         ? photoPicker.takePhoto()
-        : photoPicker.pickFromLibrary(maxCount));
+        : photoPicker.pickFromLibrary(countFreeSlots()));
       if (result !== 'denied') return result;
       setPickerFailure('cameraDenied');
     } catch {
@@ -49,15 +52,11 @@ export function usePhotoImport({ getDraft, updateDraft }: DraftController): Phot
     return [];
   }
 
-  async function addPhotos(source: PhotoSource): Promise<void> {
-    const maxCount = MAX_PHOTO_COUNT - getDraft().photos.length;
-    setPickerFailure(null);
-    const images = await pickImages(source, maxCount);
+  async function appendImages(images: SourceImage[]): Promise<void> {
     if (images.length === 0) return;
-
-    setPendingCount(Math.min(images.length, maxCount));
+    setPendingCount(Math.min(images.length, countFreeSlots()));
     const omissions = await dispatch(
-      importImages(images, maxCount, (photo) => {
+      importImages(images, countFreeSlots(), (photo) => {
         updateOpenDraft({ photos: [...getDraft().photos, photo] });
         setPendingCount((count) => count - 1);
       }),
@@ -66,5 +65,15 @@ export function usePhotoImport({ getDraft, updateDraft }: DraftController): Phot
     setPendingCount(0);
   }
 
-  return { pendingCount, pickerFailure, clearPickerFailure: () => setPickerFailure(null), addPhotos };
+  const appendRecoveredImages = useEffectEvent(appendImages);
+  useEffect(() => {
+    void photoPicker.recoverPendingImages().then((images) => appendRecoveredImages(images));
+  }, [photoPicker]);
+
+  return {
+    pendingCount,
+    pickerFailure,
+    clearPickerFailure: () => setPickerFailure(null),
+    addPhotos: async (source) => appendImages(await pickImages(source)),
+  };
 }
