@@ -9,7 +9,9 @@ test('reports a server that does not answer within the timeout as unreachable', 
   const transport = createFakeSyncTransport();
   transport.switches.delayMs = 60_000;
 
-  const outcome = createApiClient(transport, { serverUrl: FAKE_SERVER_URL }).checkServer().catch((error) => error);
+  const outcome = createApiClient(transport, { serverUrl: FAKE_SERVER_URL })
+    .checkServer()
+    .catch((error) => error);
   await jest.advanceTimersByTimeAsync(15_000);
 
   expect(await outcome).toMatchObject({ code: 'unreachable' });
@@ -17,9 +19,12 @@ test('reports a server that does not answer within the timeout as unreachable', 
 
 test('refuses a server with another protocol version', async () => {
   const transport = createFakeSyncTransport();
-  transport.switches.interceptResponse = async () => new Response('{"service":"volvelle","protocolVersion":2}');
+  transport.switches.interceptResponse = async () =>
+    new Response('{"service":"volvelle","protocolVersion":2}');
 
-  await expect(createApiClient(transport, { serverUrl: FAKE_SERVER_URL }).checkServer()).rejects.toMatchObject({
+  await expect(
+    createApiClient(transport, { serverUrl: FAKE_SERVER_URL }).checkServer(),
+  ).rejects.toMatchObject({
     code: 'unsupported_protocol_version',
   });
 });

@@ -20,7 +20,11 @@ export async function getNextUploadIds(executor: SqlExecutor, maxCount: number):
   return rows.map((row) => row.id);
 }
 
-export async function setUploadStatus(transaction: SqlExecutor, photoId: string, status: 'uploaded' | 'rejected'): Promise<void> {
+export async function setUploadStatus(
+  transaction: SqlExecutor,
+  photoId: string,
+  status: 'uploaded' | 'rejected',
+): Promise<void> {
   await transaction.runAsync('UPDATE photoUploads SET status = ? WHERE id = ?', [status, photoId]);
 }
 

@@ -104,7 +104,9 @@ export function startSyncEngine(services: EngineServices, options: EngineOptions
 
   /** The record sync that confirms a batch also triggers the next one. */
   async function runUploads(): Promise<void> {
-    await uploadNextPhotos(context, recordJob.trigger, (photoId) => options.onJobProgressed('uploads', photoId));
+    await uploadNextPhotos(context, recordJob.trigger, (photoId) =>
+      options.onJobProgressed('uploads', photoId),
+    );
   }
 
   /** Retries the deferred photos on screen now, and the others after a delay that grows with their number. */

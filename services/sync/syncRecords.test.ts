@@ -110,7 +110,9 @@ test('erases the coordinates of a place that another phone deleted', async () =>
   const place = buildPlace({ source: 'current' });
   await placeTable.upsert(first.database, [place]);
   await syncClients(first, second);
-  await placeTable.upsert(first.database, [{ ...place, updatedAt: place.updatedAt + 1, deletedAt: 1, changeId: 'x' }]);
+  await placeTable.upsert(first.database, [
+    { ...place, updatedAt: place.updatedAt + 1, deletedAt: 1, changeId: 'x' },
+  ]);
 
   await syncClients(first, second);
 
@@ -125,7 +127,8 @@ test('resumes an interrupted download after cursor_expired', async () => {
   await server.runPurge();
   const failingRequestCount = second.transport.requestLog.length + 3;
   second.transport.switches.interceptResponse = async () => {
-    if (second.transport.requestLog.length === failingRequestCount) throw new TypeError('Network request failed');
+    if (second.transport.requestLog.length === failingRequestCount)
+      throw new TypeError('Network request failed');
   };
   await expect(second.syncRecords()).rejects.toMatchObject({ code: 'unreachable' });
   expect(await second.getLiveMemories()).toHaveLength(4);
@@ -155,19 +158,22 @@ test('gives up on a server that refuses every cursor', async () => {
   await expect(first.syncRecords()).rejects.toMatchObject({ code: 'history_diverged' });
 });
 
-test.each([true, false])("takes the account's category choices on a new phone (canUpload: %s)", async (canUpload) => {
-  const art = await categoryTable.getById(first.database, BUILT_IN_CATEGORY_IDS.art);
-  await first.runCommand((transaction, context) =>
-    writeEntity(transaction, context, categoryTable, { ...art, enabled: false }),
-  );
-  await first.syncRecords();
-  const newPhone = await createSyncClient(server);
-  newPhone.context.canUpload = canUpload;
+test.each([true, false])(
+  "takes the account's category choices on a new phone (canUpload: %s)",
+  async (canUpload) => {
+    const art = await categoryTable.getById(first.database, BUILT_IN_CATEGORY_IDS.art);
+    await first.runCommand((transaction, context) =>
+      writeEntity(transaction, context, categoryTable, { ...art, enabled: false }),
+    );
+    await first.syncRecords();
+    const newPhone = await createSyncClient(server);
+    newPhone.context.canUpload = canUpload;
 
-  await newPhone.syncRecords();
+    await newPhone.syncRecords();
 
-  expect(await categoryTable.getById(newPhone.database, art.id)).toMatchObject({ enabled: false });
-});
+    expect(await categoryTable.getById(newPhone.database, art.id)).toMatchObject({ enabled: false });
+  },
+);
 
 test('keeps a local edit while it only downloads', async () => {
   second.context.canUpload = false;

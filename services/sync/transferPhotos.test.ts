@@ -19,7 +19,9 @@ beforeEach(async () => {
 });
 
 async function saveMemoryWithPhotos(count: number) {
-  const photos = await Promise.all(Array.from({ length: count }, (_, index) => first.importPhoto(`${index}`)));
+  const photos = await Promise.all(
+    Array.from({ length: count }, (_, index) => first.importPhoto(`${index}`)),
+  );
   await first.saveMemory('memory', { photos });
   await first.syncRecords();
   return photos;
@@ -47,7 +49,7 @@ test('does not upload a photo again when its memory is edited', async () => {
   expect(first.transport.requestLog.filter((request) => request.startsWith('PUT'))).toHaveLength(1);
 });
 
-test("keeps a photo queued when a captive portal answers for the server", async () => {
+test('keeps a photo queued when a captive portal answers for the server', async () => {
   await saveMemoryWithPhotos(1);
   first.transport.switches.interceptResponse = async () => new Response('<html>Log in</html>');
 

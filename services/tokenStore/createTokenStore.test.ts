@@ -12,7 +12,13 @@ jest.mock('expo-secure-store', () => {
   };
 });
 
-const SESSION = { serverUrl: 'https://a.example', accountId: 'id', email: 'a@a.example', token: 't', expiresAt: 1 };
+const SESSION = {
+  serverUrl: 'https://a.example',
+  accountId: 'id',
+  email: 'a@a.example',
+  token: 't',
+  expiresAt: 1,
+};
 
 test('returns the saved session until it is deleted', async () => {
   const tokenStore = createTokenStore();
@@ -27,5 +33,7 @@ test('returns the saved session until it is deleted', async () => {
 test('keeps the token out of backups', async () => {
   await createTokenStore().saveSession(SESSION);
 
-  expect(jest.mocked(SecureStore.setItemAsync).mock.lastCall[2]).toEqual({ keychainAccessible: 'thisDeviceOnly' });
+  expect(jest.mocked(SecureStore.setItemAsync).mock.lastCall[2]).toEqual({
+    keychainAccessible: 'thisDeviceOnly',
+  });
 });

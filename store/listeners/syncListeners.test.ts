@@ -31,7 +31,9 @@ async function startPhone(services) {
     services,
     saveMemory: (fields = {}) =>
       store.dispatch(
-        writeJournal((transaction, context) => saveMemory(transaction, context, buildMemoryInput({ id: 'memory', ...fields }))),
+        writeJournal((transaction, context) =>
+          saveMemory(transaction, context, buildMemoryInput({ id: 'memory', ...fields })),
+        ),
       ),
     waitForStatus: (status: string) =>
       waitFor(async () => {
@@ -78,7 +80,9 @@ test('downloads a photo that is uploaded after its record', async () => {
   await first.saveMemory({ photos: [photo] });
 
   await waitFor(() => expect(second.services.photos.getPhotoUri(photo.id)).not.toBeNull());
-  expect(second.services.syncTransport.requestLog.filter((request) => request.startsWith('GET'))).toHaveLength(2);
+  expect(
+    second.services.syncTransport.requestLog.filter((request) => request.startsWith('GET')),
+  ).toHaveLength(2);
 });
 
 test('sends an offline change on reconnect', async () => {

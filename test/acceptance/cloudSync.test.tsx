@@ -13,7 +13,8 @@ beforeEach(() => {
   server = createFakeSyncServer();
 });
 
-const pressButton = async (name: string | RegExp) => fireEvent.press(await screen.findByRole('button', { name }));
+const pressButton = async (name: string | RegExp) =>
+  fireEvent.press(await screen.findByRole('button', { name }));
 
 describe('status', () => {
   async function openSettings(switches = {}) {
@@ -105,7 +106,8 @@ describe('conflicts', () => {
     if (isMemoryDeleted) await pressButton('Recently Deleted');
     await pressButton(isMemoryDeleted ? /A memory/ : 'Compare versions');
 
-    const selectLiveRows = (table) => table.select(services.database, 'WHERE deletedAt IS NULL ORDER BY rowid');
+    const selectLiveRows = (table) =>
+      table.select(services.database, 'WHERE deletedAt IS NULL ORDER BY rowid');
     return async () => ({
       notes: (await selectLiveRows(memoryTable)).map((row) => row.note),
       conflictCount: (await selectLiveRows(conflictTable)).length,

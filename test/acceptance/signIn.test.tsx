@@ -8,7 +8,8 @@ import { TEST_EMAIL } from '@/test/support/sync/createSyncClient';
 const OTHER_BINDING = { serverUrl: 'https://old.example.com', accountId: 'old', email: 'old@example.com' };
 
 const pressButton = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }));
-const fillField = async (label: string, text: string) => fireEvent.changeText(await screen.findByLabelText(label), text);
+const fillField = async (label: string, text: string) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
 
 async function openSignIn({ binding = null, isPremium = true } = {}) {
   const memories = [buildMemory({ id: 'memory', isDirty: binding === null })];
@@ -84,7 +85,8 @@ test('says so when the email address is malformed', async () => {
 test('says how long to wait when sign-in is rate-limited', async () => {
   const { switches } = await openSignIn();
   const body = JSON.stringify({ code: 'rate_limited', message: '', retryAfterSeconds: 1_500 });
-  switches.interceptResponse = async ({ url }) => url.endsWith('/auth/request') && new Response(body, { status: 429 });
+  switches.interceptResponse = async ({ url }) =>
+    url.endsWith('/auth/request') && new Response(body, { status: 429 });
 
   await requestCode();
 
