@@ -32,6 +32,10 @@ export function ExportOutcome({ result, onShare }: ExportOutcomeProps): ReactNod
         title={t('export.finished')}
         message={counts.filter(Boolean).join(' · ')}
       />
+      <SkippedItems
+        title={t('export.missingTitle')}
+        items={missingPhotoDates.map((date) => ({ reason: 'unavailablePhoto', date }))}
+      />
       <SectionGroup footer={files.length > 1 ? t('export.saveEachPart') : t('export.saveFile')}>
         {files.map((file) => (
           <SectionRow
@@ -45,10 +49,6 @@ export function ExportOutcome({ result, onShare }: ExportOutcomeProps): ReactNod
           />
         ))}
       </SectionGroup>
-      <SkippedItems
-        title={t('export.missingTitle')}
-        items={missingPhotoDates.map((date) => ({ reason: 'unavailablePhoto', date }))}
-      />
     </>
   );
 }

@@ -10,6 +10,7 @@ import { radii, spacing } from '@/constants/theme';
 
 const CHART_HEIGHT = 56;
 const MIN_BAR_HEIGHT = 3;
+const MIN_BAR_COUNT = 4;
 const MAX_BAR_COUNT = 30;
 
 interface JournalPlateProps {
@@ -24,8 +25,7 @@ export function JournalPlate({ stamp, headline, photoCount, countsByYear }: Jour
   const { t } = useTranslation('transfer');
   const firstYear = Math.min(...countsByYear.keys());
   const lastYear = Math.max(...countsByYear.keys());
-  const hasSeveralYears = firstYear < lastYear;
-  const years = hasSeveralYears ? t('yearRange', { firstYear, lastYear }) : String(firstYear);
+  const years = firstYear < lastYear ? t('yearRange', { firstYear, lastYear }) : String(firstYear);
   const details = [countsByYear.size > 0 && years, photoCount > 0 && t('photoCount', { count: photoCount })];
 
   return (
@@ -39,7 +39,9 @@ export function JournalPlate({ stamp, headline, photoCount, countsByYear }: Jour
           {details.filter(Boolean).join(' · ')}
         </Text>
       )}
-      {hasSeveralYears && <YearChart countsByYear={countsByYear} firstYear={firstYear} lastYear={lastYear} />}
+      {lastYear - firstYear + 1 >= MIN_BAR_COUNT && (
+        <YearChart countsByYear={countsByYear} firstYear={firstYear} lastYear={lastYear} />
+      )}
     </Card>
   );
 }
@@ -95,7 +97,6 @@ const styles = StyleSheet.create({
   },
   bar: {
     flex: 1,
-    maxWidth: 28,
     borderTopLeftRadius: 3,
     borderTopRightRadius: 3,
     backgroundColor: materialColors.highlight,
