@@ -11,9 +11,9 @@ import {
   type Point,
 } from './geometry';
 
-export type Direction = 1 | -1;
+type Direction = 1 | -1;
 
-export interface Fling {
+interface Fling {
   targetPosition: number;
   durationMs: number;
 }

@@ -25,7 +25,7 @@ export function buildRadialLine(angle: number, innerRadius: number, outerRadius:
 }
 
 /** Builds a clockwise arc of at most 180 degrees. */
-export function buildArc(radius: number, startAngle: number, endAngle: number): string {
+function buildArc(radius: number, startAngle: number, endAngle: number): string {
   return `M${formatPolarPoint(radius, startAngle)}A${radius} ${radius} 0 0 1 ${formatPolarPoint(radius, endAngle)}`;
 }
 

@@ -58,23 +58,18 @@ export function TodayScreen({ navigation }: RootScreenProps<'Today'>): ReactNode
     );
   }
 
-  function getMainAction(): { label: string; onPress: () => void } {
-    if (currentMemory) {
-      const nextYear = getYear(memories[pageIndex + 1]?.date ?? today);
-      return {
-        label:
-          nextYear === getYear(currentMemory.date)
-            ? t('sequence.next')
-            : t('sequence.nextYear', { year: nextYear }),
-        onPress: () => pagerRef.current?.scrollToPage(pageIndex + 1),
-      };
-    }
-    return isTodayWritten
-      ? { label: t('sequence.written.action'), onPress: () => navigation.replace('Day', { monthDay }) }
-      : {
-          label: t('sequence.invitation.action'),
-          onPress: () => navigation.replace('Editor', { date: today }),
-        };
+  function getMainLabel(): string {
+    if (!currentMemory) return t(isTodayWritten ? 'sequence.written.action' : 'sequence.invitation.action');
+    const nextYear = getYear(memories[pageIndex + 1]?.date ?? today);
+    return nextYear === getYear(currentMemory.date)
+      ? t('sequence.next')
+      : t('sequence.nextYear', { year: nextYear });
+  }
+
+  function handleMainPress(): void {
+    if (currentMemory) pagerRef.current?.scrollToPage(pageIndex + 1);
+    else if (isTodayWritten) navigation.replace('Day', { monthDay });
+    else navigation.replace('Editor', { date: today });
   }
 
   return (
@@ -123,7 +118,7 @@ export function TodayScreen({ navigation }: RootScreenProps<'Today'>): ReactNode
                 onPress={() => pagerRef.current?.scrollToPage(pageIndex - 1)}
               />
             )}
-            <Button {...getMainAction()} style={styles.fill} />
+            <Button label={getMainLabel()} onPress={handleMainPress} style={styles.fill} />
           </View>
         </>
       )}
