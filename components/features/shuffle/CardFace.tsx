@@ -7,6 +7,7 @@ import { MemoryLetter } from '@/components/shared/postcard/MemoryLetter';
 import { YearsAgoBadge } from '@/components/shared/YearsAgoBadge';
 import { Card } from '@/components/ui/Card';
 import { IconLabel } from '@/components/ui/IconLabel';
+import { TactilePressable } from '@/components/ui/TactilePressable';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
@@ -34,44 +35,53 @@ export function CardFace({ memory, height, onPress }: CardFaceProps): ReactNode 
   const isEvent = memory.kind === 'event';
 
   return (
-    <Card testID="shuffle-card" accessibilityHint={t('openHint')} onPress={onPress} style={styles.card}>
-      {photo ? (
-        <MemoryPhoto photoId={photo.id} style={styles.photo} />
-      ) : (
-        <MemoryLetter memory={memory} height={height - LETTER_MARGIN_HEIGHT} />
-      )}
-      <View style={styles.dateRow}>
-        <Text variant="badge" tone="secondary">
-          {formatStamp(memory.date)}
-        </Text>
-        <YearsAgoBadge date={memory.date} />
-      </View>
-      {photo && title !== '' && (
-        <Text variant="heading" numberOfLines={lineCount}>
-          {title}
-        </Text>
-      )}
-      {photo && excerpt !== '' && (
-        <Text variant="cardNote" numberOfLines={lineCount}>
-          {excerpt}
-        </Text>
-      )}
-      {(isEvent || place || (photo && song) || photos.length > 1) && (
-        <View style={styles.labels}>
-          {isEvent && <IconLabel icon="globe" label={t('memory:worldEvent')} />}
-          {place && <IconLabel icon="map-pin" label={place.name} />}
-          {photo && song && <IconLabel icon="music" label={song.title} />}
-          {photos.length > 1 && (
-            <IconLabel icon="image" label={t('memory:photoCount', { count: photos.length })} />
-          )}
+    // Only the content shows the press: a translucent card would reveal the deck under it.
+    <Card style={styles.card}>
+      <TactilePressable
+        testID="shuffle-card"
+        accessibilityHint={t('openHint')}
+        onPress={onPress}
+        style={styles.content}
+      >
+        {photo ? (
+          <MemoryPhoto photoId={photo.id} style={styles.photo} />
+        ) : (
+          <MemoryLetter memory={memory} height={height - LETTER_MARGIN_HEIGHT} />
+        )}
+        <View style={styles.dateRow}>
+          <Text variant="badge" tone="secondary">
+            {formatStamp(memory.date)}
+          </Text>
+          <YearsAgoBadge date={memory.date} />
         </View>
-      )}
+        {photo && title !== '' && (
+          <Text variant="heading" numberOfLines={lineCount}>
+            {title}
+          </Text>
+        )}
+        {photo && excerpt !== '' && (
+          <Text variant="cardNote" numberOfLines={lineCount}>
+            {excerpt}
+          </Text>
+        )}
+        {(isEvent || place || (photo && song) || photos.length > 1) && (
+          <View style={styles.labels}>
+            {isEvent && <IconLabel icon="globe" label={t('memory:worldEvent')} />}
+            {place && <IconLabel icon="map-pin" label={place.name} />}
+            {photo && song && <IconLabel icon="music" label={song.title} />}
+            {photos.length > 1 && (
+              <IconLabel icon="image" label={t('memory:photoCount', { count: photos.length })} />
+            )}
+          </View>
+        )}
+      </TactilePressable>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1, gap: spacing.xs, padding: 14, paddingBottom: spacing.card },
+  card: { flex: 1, padding: 0 },
+  content: { flex: 1, gap: spacing.xs, padding: 14, paddingBottom: spacing.card },
   photo: { flex: 1, height: 'auto', borderRadius: 6 },
   dateRow: {
     flexDirection: 'row',

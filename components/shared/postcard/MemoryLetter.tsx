@@ -1,102 +1,107 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 
-import { Separator } from '@/components/ui/Separator';
 import { Text } from '@/components/ui/Text';
 import { Vinyl } from '@/components/ui/Vinyl';
 import { spacing } from '@/constants/theme';
-import { typography } from '@/constants/typography';
 import { useMemoryTitle } from '@/hooks/useMemoryTitle';
+import { useAppSelector } from '@/store/hooks';
 import type { MemorySummary } from '@/types/journal';
+import { parseDate } from '@/utils/dates';
+import { getSeasonIndex } from '@/utils/dial/seasons';
+import { getLetterLayout } from '@/utils/letterLayout';
 
+import { DIAL_PALETTE } from '../dial/dialPalette';
 import { PostageStamp, STAMP_HEIGHT } from './PostageStamp';
 
 const VINYL_SIZE = 44;
-const SONG_HEIGHT = VINYL_SIZE + spacing.md;
-/** Below this height for the texts, the smaller type is used. */
-const COMPACT_TEXT_HEIGHT = 190;
-/** A title up to this length fits on one line. */
-const SHORT_TITLE_LENGTH = 16;
-const TITLE_LINE_COUNT = 2;
-/** Fewer lines than an excerpt fills, so that a long note ends in an ellipsis. */
-const MAX_LINE_COUNT = 9;
+const HILLS_HEIGHT = 64;
+const HILL_PATHS = ['M0 26q40-30 92-6t104-6 104 8v42H0z', 'M0 46q62-22 132-4t168-10v32H0z'];
+/** The stamp, the padding and the gaps. */
+const MARGIN_HEIGHT = STAMP_HEIGHT + 2 * spacing.md + spacing.xs;
 
 interface MemoryLetterProps {
   memory: Pick<MemorySummary, 'date' | 'kind' | 'title' | 'excerpt' | 'song' | 'place'>;
-  /** The available height, which decides how many lines are shown. */
+  /** The available height, which decides the type size and how many lines are shown. */
   height: number;
   allowFontScaling?: boolean;
 }
 
-/** A memory without a photo, set as a stamped letter. Fills the free height of a column. */
+/** A memory without a photo, set as a stamped letter in its season's colour. Fills the free height of a column. */
 export function MemoryLetter({ memory, height, allowFontScaling }: MemoryLetterProps): ReactNode {
   const getMemoryTitle = useMemoryTitle();
+  const countryCode = useAppSelector((state) => state.settings.countryCode);
+  const seasonColor = DIAL_PALETTE.seasons[getSeasonIndex(parseDate(memory.date).month(), countryCode)]!;
   const { song } = memory;
-  // The note of an added world event repeats its title.
-  const isEvent = memory.kind === 'event';
   const note = memory.excerpt.trim().replace(/\n\s*\n/g, '\n');
-  const title = note === '' ? getMemoryTitle(memory) : isEvent ? '' : memory.title;
-
-  const textHeight = height - STAMP_HEIGHT - 2 * spacing.sm - (song ? SONG_HEIGHT : 0);
-  const isCompact = textHeight < COMPACT_TEXT_HEIGHT;
-  const titleVariant = isCompact ? 'heading' : 'memoryTitle';
-  const noteVariant = isCompact ? 'cardNote' : 'note';
-  const titleLineHeight = typography[titleVariant].lineHeight;
-  const titleLineCount = title.length <= SHORT_TITLE_LENGTH ? 1 : TITLE_LINE_COUNT;
-  const noteHeight = textHeight - (title === '' ? 0 : titleLineCount * titleLineHeight);
-  const countLines = (availableHeight: number, lineHeight: number): number =>
-    Math.min(Math.max(Math.floor(availableHeight / lineHeight), 1), MAX_LINE_COUNT);
+  // The note of an added world event repeats its title.
+  const titleAboveNote = memory.kind === 'event' ? '' : memory.title;
+  const title = note === '' ? getMemoryTitle(memory) : titleAboveNote;
+  const layout = getLetterLayout(title, note, height - MARGIN_HEIGHT - (song ? VINYL_SIZE : 0));
 
   return (
     <View style={styles.letter}>
-      <PostageStamp date={memory.date} />
-      <View style={styles.texts}>
-        {title !== '' && (
-          <Text
-            variant={titleVariant}
-            allowFontScaling={allowFontScaling}
-            numberOfLines={note === '' ? countLines(textHeight, titleLineHeight) : titleLineCount}
-          >
-            {title}
-          </Text>
-        )}
-        {note !== '' && (
-          <Text
-            variant={noteVariant}
-            allowFontScaling={allowFontScaling}
-            numberOfLines={countLines(noteHeight, typography[noteVariant].lineHeight)}
-          >
-            {note}
-          </Text>
+      <View style={[styles.tint, { backgroundColor: seasonColor }]} />
+      <Svg
+        width="100%"
+        height={HILLS_HEIGHT}
+        viewBox="0 0 300 64"
+        preserveAspectRatio="none"
+        style={styles.hills}
+      >
+        {HILL_PATHS.map((path) => (
+          <Path key={path} d={path} fill={seasonColor} fillOpacity={0.17} />
+        ))}
+      </Svg>
+      <View style={styles.content}>
+        <PostageStamp date={memory.date} skyColor={seasonColor} />
+        <View style={styles.texts}>
+          {title !== '' && (
+            <Text
+              variant="memoryTitle"
+              allowFontScaling={allowFontScaling}
+              numberOfLines={layout.title.maxLineCount}
+              style={layout.title.style}
+            >
+              {title}
+            </Text>
+          )}
+          {note !== '' && (
+            <Text
+              variant="note"
+              allowFontScaling={allowFontScaling}
+              numberOfLines={layout.note.maxLineCount}
+              style={layout.note.style}
+            >
+              {note}
+            </Text>
+          )}
+        </View>
+        {song && (
+          <View style={styles.song}>
+            <Vinyl size={VINYL_SIZE} />
+            <View style={styles.songTexts}>
+              <Text variant="rowTitle" allowFontScaling={allowFontScaling} numberOfLines={1}>
+                {song.title}
+              </Text>
+              <Text variant="caption" allowFontScaling={allowFontScaling} numberOfLines={1}>
+                {song.artist}
+              </Text>
+            </View>
+          </View>
         )}
       </View>
-      {song && (
-        <View style={styles.song}>
-          <Vinyl size={VINYL_SIZE} />
-          <View style={styles.songTexts}>
-            <Text variant="rowTitle" allowFontScaling={allowFontScaling} numberOfLines={1}>
-              {song.title}
-            </Text>
-            <Text variant="caption" tone="secondary" allowFontScaling={allowFontScaling} numberOfLines={1}>
-              {song.artist}
-            </Text>
-          </View>
-        </View>
-      )}
-      <Separator />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  letter: { flex: 1 },
-  texts: { flex: 1, justifyContent: 'center', gap: spacing.sm, paddingHorizontal: 6, overflow: 'hidden' },
-  song: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.iconGap,
-    paddingHorizontal: 6,
-    paddingBottom: spacing.md,
-  },
+  letter: { flex: 1, overflow: 'hidden', borderRadius: 6 },
+  tint: { position: 'absolute', inset: 0, opacity: 0.2 },
+  hills: { position: 'absolute', bottom: 0 },
+  content: { flex: 1, padding: spacing.md },
+  texts: { flex: 1, justifyContent: 'center', gap: spacing.xs, paddingHorizontal: spacing.xs },
+  song: { flexDirection: 'row', alignItems: 'center', gap: spacing.iconGap },
   songTexts: { flex: 1 },
 });

@@ -6,13 +6,9 @@ import { Text } from '@/components/ui/Text';
 import { materialColors } from '@/constants/colors';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useTheme } from '@/hooks/useTheme';
-import { useAppSelector } from '@/store/hooks';
 import type { LocalDate } from '@/types/dates';
 import { getDayIndex, getMonthDay, getYear } from '@/utils/dates';
 import { getDayOfMonth, getMonthIndex } from '@/utils/dial/geometry';
-import { getSeasonIndex } from '@/utils/dial/seasons';
-
-import { DIAL_PALETTE } from '../dial/dialPalette';
 
 const VIEW_WIDTH = 220;
 export const STAMP_HEIGHT = 92;
@@ -28,14 +24,12 @@ const PERFORATED_PATH = [
 ].join('');
 const CANCELLATION_PATH = [38, 47, 56, 65].map((y) => `M4 ${y}q10-6 20 0t20 0 20 0 20 0`).join('');
 
-/** A stamp in the season's colour, cancelled by a postmark of `date`. Decorative. */
-export function PostageStamp({ date }: { date: LocalDate }): ReactNode {
+/** A stamp, cancelled by a postmark of `date`. Decorative. */
+export function PostageStamp({ date, skyColor }: { date: LocalDate; skyColor: string }): ReactNode {
   const { colors } = useTheme();
   const { shortMonthNames } = useDateFormatter();
-  const countryCode = useAppSelector((state) => state.settings.countryCode);
   const dayIndex = getDayIndex(getMonthDay(date));
   const monthIndex = getMonthIndex(dayIndex);
-  const skyColor = DIAL_PALETTE.seasons[getSeasonIndex(monthIndex, countryCode)];
   const { print, enamel, enamelDark } = materialColors;
   const ink = { fill: 'none', stroke: colors.textSecondary, strokeOpacity: 0.7 };
 

@@ -2,6 +2,7 @@ import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
+import { FittedArea } from '@/components/layout/FittedArea';
 import { Grain } from '@/components/ui/Materials';
 import { PhotoFrame } from '@/components/ui/PhotoFrame';
 import { Text } from '@/components/ui/Text';
@@ -22,7 +23,7 @@ const BORDER_WIDTH = 7;
 const STRIPE_WIDTH = 16;
 const PADDING = 14;
 const FOOTER_HEIGHT = 36;
-const TITLE_HEIGHT = 58;
+const MIN_PRINT_HEIGHT = 100;
 const PRINT_BORDER_WIDTH = 7;
 
 interface PostcardProps {
@@ -39,9 +40,6 @@ export function Postcard({ memory, photoId, width, ref }: PostcardProps): ReactN
   const height = Math.round(width / POSTCARD_ASPECT_RATIO);
   const inset = 2 * (BORDER_WIDTH + PADDING);
   const contentHeight = height - inset - FOOTER_HEIGHT;
-  const hasTitle = memory.title !== '';
-  const pictureWidth = width - inset - 2 * PRINT_BORDER_WIDTH;
-  const pictureHeight = contentHeight - 2 * PRINT_BORDER_WIDTH - (hasTitle ? TITLE_HEIGHT : 0);
 
   return (
     <ThemeProvider colorScheme="light">
@@ -57,28 +55,33 @@ export function Postcard({ memory, photoId, width, ref }: PostcardProps): ReactN
             />
           ) : (
             <>
-              <PhotoFrame
-                aspectRatio={pictureWidth / pictureHeight}
-                borderWidth={PRINT_BORDER_WIDTH}
-                tilt={-1.5}
-                hasTape
-              >
-                <MemoryPhoto photoId={photoId} />
-              </PhotoFrame>
-              <View style={styles.title}>
-                {hasTitle && (
-                  <Text variant="cardTitle" numberOfLines={2} allowFontScaling={false}>
-                    {memory.title}
-                  </Text>
+              <FittedArea minHeight={MIN_PRINT_HEIGHT}>
+                {(area) => (
+                  <PhotoFrame
+                    aspectRatio={
+                      (area.width - 2 * PRINT_BORDER_WIDTH) / (area.height - 2 * PRINT_BORDER_WIDTH)
+                    }
+                    borderWidth={PRINT_BORDER_WIDTH}
+                    tilt={-1.5}
+                    hasTape
+                    style={styles.print}
+                  >
+                    <MemoryPhoto photoId={photoId} />
+                  </PhotoFrame>
                 )}
-              </View>
+              </FittedArea>
+              {memory.title !== '' && (
+                <Text variant="heading" numberOfLines={2} allowFontScaling={false} style={styles.title}>
+                  {memory.title}
+                </Text>
+              )}
             </>
           )}
           <View style={styles.footer}>
             <Text variant="badge" tone="secondary" allowFontScaling={false}>
               {formatStamp(memory.date)}
             </Text>
-            <YearsAgoBadge date={memory.date} style={styles.badge} />
+            <YearsAgoBadge date={memory.date} />
           </View>
         </View>
       </View>
@@ -104,14 +107,15 @@ function AirmailStripes({ width, height }: { width: number; height: number }): R
 const styles = StyleSheet.create({
   postcard: { padding: BORDER_WIDTH, overflow: 'hidden', backgroundColor: colors.surface },
   paper: { flex: 1, padding: PADDING, backgroundColor: colors.surface },
-  title: { flex: 1, justifyContent: 'flex-end' },
+  print: { width: '100%' },
+  title: { marginTop: spacing.lg },
   footer: {
     minHeight: FOOTER_HEIGHT,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: spacing.xs,
     paddingTop: spacing.sm,
   },
-  badge: { justifyContent: 'flex-end' },
 });
