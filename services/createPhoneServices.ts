@@ -1,6 +1,6 @@
 import { Paths } from 'expo-file-system';
 
-import { createAudioPlayer } from './audioPlayer/createAudioPlayer';
+import { deviceAudioPlayer } from './audioPlayer/deviceAudioPlayer';
 import { systemClock } from './clock/systemClock';
 import { createConnectivity } from './connectivity/createConnectivity';
 import { createDeviceAuthentication } from './deviceAuthentication/createDeviceAuthentication';
@@ -13,7 +13,6 @@ import { deviceLifecycle } from './lifecycle/deviceLifecycle';
 import { deviceLinks } from './links/deviceLinks';
 import { getDeviceLocale } from './locale/getDeviceLocale';
 import { createMaps } from './maps/createMaps';
-import { createMusicCatalog } from './musicCatalog/createMusicCatalog';
 import { createNotifications } from './notifications/createNotifications';
 import { createPhotoPicker } from './photoPicker/createPhotoPicker';
 import { createPhotoStore } from './photos/createPhotoStore';
@@ -51,8 +50,8 @@ export function createPhoneServices(storage: JournalStorage): Services {
     widgets: createWidgets(),
     deviceCalendar: createDeviceCalendar(),
     worldEvents: createWorldEvents(),
-    musicCatalog: createMusicCatalog(),
-    audioPlayer: createAudioPlayer(),
+    musicCatalog: null,
+    audioPlayer: deviceAudioPlayer,
     placeSearch: createPlaceSearch(),
     deviceLocation: createDeviceLocation(),
     maps: createMaps(),

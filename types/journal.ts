@@ -104,6 +104,12 @@ export interface DateCount {
   resurfacingCount: number;
 }
 
+/** A favourite song with the date of its first live memory. */
+export interface PlaylistEntry {
+  song: Song;
+  firstDate: LocalDate;
+}
+
 /** What the Editor saves. */
 export interface MemoryInput extends Pick<
   Memory,

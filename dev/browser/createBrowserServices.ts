@@ -1,3 +1,4 @@
+import { deviceAudioPlayer } from '@/services/audioPlayer/deviceAudioPlayer';
 import { systemClock } from '@/services/clock/systemClock';
 import { openDatabase } from '@/services/database/openDatabase';
 import { createKeyValueStore } from '@/services/keyValueStore/createKeyValueStore';
@@ -8,7 +9,6 @@ import { createPlaceSearch } from '@/services/placeSearch/createPlaceSearch';
 import { systemRandomSource } from '@/services/random/systemRandomSource';
 
 import type { PlatformServices } from '../loadDevelopmentServices';
-import { createAudioPlayerStandIn } from '../standIns/createAudioPlayerStandIn';
 import { createConnectivityStandIn } from '../standIns/createConnectivityStandIn';
 import { createDeviceAuthenticationStandIn } from '../standIns/createDeviceAuthenticationStandIn';
 import { createDeviceCalendarStandIn } from '../standIns/createDeviceCalendarStandIn';
@@ -49,7 +49,7 @@ export async function createBrowserServices(journalName: string): Promise<Platfo
     viewCapture: createViewCaptureStandIn(),
     widgets: createWidgetsStandIn(),
     deviceCalendar: createDeviceCalendarStandIn(),
-    audioPlayer: createAudioPlayerStandIn(),
+    audioPlayer: deviceAudioPlayer,
     deviceLocation: createDeviceLocationStandIn(),
     maps: createMapsStandIn(),
     tokenStore: createTokenStoreStandIn(),

@@ -4,9 +4,14 @@ function buildCategory(name: string, colour: string): Category {
   return { id: `sample-category-${name}`, name, colour, builtIn: false, enabled: true };
 }
 
-function buildSong(title: string, artist: string, favourite: boolean = true): Song {
+function buildArtworkUrl(colour: string): string {
+  const shapes = `<path fill="${colour}" d="M0 0h48v48H0z"/><circle cx="29" cy="19" r="7" fill="#FFF3C4"/><path fill-opacity=".35" d="M0 33q12-9 24-2t24-2v19H0z"/>`;
+  return `data:image/svg+xml;base64,${btoa(`<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 48 48">${shapes}</svg>`)}`;
+}
+
+function buildSong(title: string, artist: string, colour: string, favourite: boolean = true): Song {
   const id = `sample-${title.toLowerCase().replaceAll(' ', '-')}`;
-  return { id, title, artist, artworkUrl: null, url: null, favourite };
+  return { id, title, artist, artworkUrl: buildArtworkUrl(colour), url: null, favourite };
 }
 
 function buildPlace(
@@ -27,14 +32,14 @@ export const SAMPLE_CATEGORIES = {
 };
 
 export const SAMPLE_SONGS = {
-  thinAir: buildSong('Thin Air', 'Col Choir'),
-  paperLantern: buildSong('Paper Lantern', 'Odile Marsh'),
-  slowHarbour: buildSong('Slow Harbour', 'The Lanterns'),
-  smallHours: buildSong('Small Hours', 'Juniper Row'),
-  homeward: buildSong('Homeward', 'Ferris'),
-  saltAndApples: buildSong('Salt and Apples', 'Nell Okafor'),
-  northbound: buildSong('Northbound', 'The Night Ferries'),
-  kettleSong: buildSong('Kettle Song', 'Bram and the Allotments', false),
+  thinAir: buildSong('Thin Air', 'Col Choir', '#7DA0C0'),
+  paperLantern: buildSong('Paper Lantern', 'Odile Marsh', '#B23A20'),
+  slowHarbour: buildSong('Slow Harbour', 'The Lanterns', '#DDA43F'),
+  smallHours: buildSong('Small Hours', 'Juniper Row', '#86AD78'),
+  homeward: buildSong('Homeward', 'Ferris', '#96627A'),
+  saltAndApples: buildSong('Salt and Apples', 'Nell Okafor', '#E08A6C'),
+  northbound: buildSong('Northbound', 'The Night Ferries', '#2F6F8F'),
+  kettleSong: buildSong('Kettle Song', 'Bram and the Allotments', '#C9B75A', false),
 };
 
 export const SAMPLE_PLACES = {

@@ -1,9 +1,74 @@
-// OWNER: songs
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { Sheet } from '@/components/layout/Sheet';
+import { SongRecord } from '@/components/shared/song/SongRecord';
+import { IconButton } from '@/components/ui/IconButton';
+import { SectionRow } from '@/components/ui/SectionRow';
+import { Vinyl } from '@/components/ui/Vinyl';
+import { useLazyGetStoredSongQuery } from '@/store/api/songEndpoints';
 import type { Song } from '@/types/journal';
 
+import { SongPicker } from './SongPicker';
+
+interface SongFieldProps {
+  song: Song | null;
+  onChange: (song: Song | null) => void;
+}
+
 /** One row of the Editor's inset group, with its picker sheet and favourite toggle. */
-export function SongField(_props: { song: Song | null; onChange: (song: Song | null) => void }): ReactNode {
-  return null;
+export function SongField({ song, onChange }: SongFieldProps): ReactNode {
+  const { t } = useTranslation('songs');
+  const [isPickerVisible, setIsPickerVisible] = useState(false);
+  const [getStoredSong] = useLazyGetStoredSongQuery();
+
+  function changeSong(newSong: Song | null): void {
+    onChange(newSong);
+    setIsPickerVisible(false);
+  }
+
+  /** Other memories can share the picked song, so it keeps its stored favourite mark and link. */
+  async function pickSong(pickedSong: Song): Promise<void> {
+    if (pickedSong.id === song?.id) return changeSong({ ...pickedSong, favourite: song.favourite });
+    const { data: storedSong } = await getStoredSong(pickedSong.id);
+    changeSong({
+      ...pickedSong,
+      url: pickedSong.url ?? storedSong?.url ?? null,
+      favourite: pickedSong.favourite || (storedSong?.favourite ?? false),
+    });
+  }
+
+  return (
+    <>
+      <SectionRow
+        title={song?.title ?? t('field.add')}
+        subtitle={song?.artist}
+        leading={song ? <SongRecord song={song} /> : <Vinyl />}
+        onPress={() => setIsPickerVisible(true)}
+        trailing={
+          song && (
+            <IconButton
+              variant="plain"
+              icon={song.favourite ? 'heart-filled' : 'heart'}
+              tone={song.favourite ? 'accent' : 'secondary'}
+              label={t(song.favourite ? 'field.unfavourite' : 'field.favourite')}
+              onPress={() => onChange({ ...song, favourite: !song.favourite })}
+            />
+          )
+        }
+      />
+      <Sheet
+        isVisible={isPickerVisible}
+        onClose={() => setIsPickerVisible(false)}
+        title={t('picker.title')}
+        isFullHeight
+      >
+        <SongPicker
+          currentSong={song}
+          onPick={(pickedSong) => void pickSong(pickedSong)}
+          onRemove={() => changeSong(null)}
+        />
+      </Sheet>
+    </>
+  );
 }

@@ -1,6 +1,0 @@
-// OWNER: songs
-import type { AudioPlayer } from '@/services/audioPlayer/types';
-
-export function createAudioPlayerStandIn(): AudioPlayer {
-  return {};
-}

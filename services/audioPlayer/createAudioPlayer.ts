@@ -1,6 +1,0 @@
-// OWNER: songs
-import type { AudioPlayer } from './types';
-
-export function createAudioPlayer(): AudioPlayer {
-  return {};
-}

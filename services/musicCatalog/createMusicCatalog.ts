@@ -1,6 +1,0 @@
-// OWNER: songs
-import type { MusicCatalog } from './types';
-
-export function createMusicCatalog(): MusicCatalog | null {
-  return null;
-}
