@@ -57,12 +57,7 @@ export function SongField({ song, onChange }: SongFieldProps): ReactNode {
           )
         }
       />
-      <Sheet
-        isVisible={isPickerVisible}
-        onClose={() => setIsPickerVisible(false)}
-        title={t('picker.title')}
-        isFullHeight
-      >
+      <Sheet isVisible={isPickerVisible} onClose={() => setIsPickerVisible(false)} title={t('picker.title')}>
         <SongPicker
           currentSong={song}
           onPick={(pickedSong) => void pickSong(pickedSong)}

@@ -1,10 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { SearchField } from '@/components/ui/SearchField';
-import { spacing } from '@/constants/theme';
 import { useServices } from '@/hooks/useServices';
 import type { Song } from '@/types/journal';
 import { isCatalogSong } from '@/utils/songs';
@@ -27,7 +25,7 @@ export function SongPicker({ currentSong, onPick, onRemove }: SongPickerProps): 
   const [term, setTerm] = useState('');
 
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+    <>
       {isFormVisible ? (
         <SongForm editedSong={isEditing ? currentSong : null} initialTitle={term} onSubmit={onPick} />
       ) : (
@@ -45,15 +43,6 @@ export function SongPicker({ currentSong, onPick, onRemove }: SongPickerProps): 
         />
       )}
       {currentSong && <Button variant="text" tone="accent" label={t('remove')} onPress={onRemove} />}
-    </ScrollView>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  content: {
-    gap: spacing.lg,
-    paddingHorizontal: spacing.screen,
-    paddingTop: spacing.xs,
-    paddingBottom: spacing.section,
-  },
-});

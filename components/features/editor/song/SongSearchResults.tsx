@@ -32,7 +32,7 @@ export function SongSearchResults({ term, onPick }: SongSearchResultsProps): Rea
     refetch,
   } = useSearchSongsQuery(searchedTerm, { skip: searchedTerm === '' });
 
-  if (term === '') return <EmptyState isCompact illustration="playlist" title={t('picker.prompt')} />;
+  if (term === '') return <EmptyState isCompact illustration="playlist" message={t('picker.prompt')} />;
   if (isError && !isFetching) {
     return (
       <Notice tone="error" message={t('picker.failed')} actionLabel={t('ui:retry')} onAction={refetch} />
@@ -42,7 +42,7 @@ export function SongSearchResults({ term, onPick }: SongSearchResultsProps): Rea
   if (result === 'denied') return <MusicDeniedNotice />;
   if (result.length === 0) {
     return (
-      <EmptyState isCompact illustration="search" title={t('picker.noResults', { term: searchedTerm })} />
+      <EmptyState isCompact illustration="search" message={t('picker.noResults', { term: searchedTerm })} />
     );
   }
   return <SongList songs={result} onPick={onPick} />;
