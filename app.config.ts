@@ -9,6 +9,9 @@ import widgetNames from './services/widgets/widgetNames.json';
 
 const APPLICATION_ID = 'app.volvelle.journal';
 
+/** Without a key, Android shows the map in the app's own tile view. */
+const googleMapsKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
+
 const locales = {
   en: { ios: enPrompts },
   es: { ios: esPrompts },
@@ -69,6 +72,7 @@ const config: ExpoConfig = {
     // Libraries and the template declare these for features that the app does not use.
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW', 'android.permission.READ_MEDIA_IMAGES'],
   },
+  extra: { hasGoogleMapsKey: Boolean(googleMapsKey) },
   plugins: [
     './plugins/withAndroidBackupRules',
     [
@@ -111,6 +115,7 @@ const config: ExpoConfig = {
       'expo-calendar',
       { calendarPermission: enPrompts.NSCalendarsFullAccessUsageDescription, remindersPermission: false },
     ],
+    ['react-native-maps', { androidGoogleMapsApiKey: googleMapsKey }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: '#A8341C' }],
     ['react-native-android-widget', { widgets: androidWidgets, fonts: androidWidgetFonts }],
     ['expo-widgets', { widgets: [iosWidget] }],
