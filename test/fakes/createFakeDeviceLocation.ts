@@ -1,6 +1,7 @@
-// OWNER: places
-import type { DeviceLocation } from '@/services/deviceLocation/types';
+import type { LocationResult } from '@/services/deviceLocation/types';
 
-export function createFakeDeviceLocation(): DeviceLocation {
-  return {};
+/** Reports a position in central Bristol. */
+export function createFakeDeviceLocation() {
+  const result: LocationResult = { status: 'found', coordinate: { lat: 51.449, lng: -2.6 } };
+  return { getCurrentLocation: jest.fn(async (): Promise<LocationResult> => result) };
 }
