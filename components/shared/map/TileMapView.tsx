@@ -97,7 +97,7 @@ const TileImage = memo(function TileImage({ level, column, row, uri, camera }: T
     <Animated.View style={[styles.tile, positionStyle]}>
       <Image
         source={{ uri }}
-        alt=""
+        accessibilityLabel=""
         cachePolicy="memory"
         allowDownscaling={false}
         style={StyleSheet.absoluteFill}

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 
 import { FavouriteButton } from '@/components/shared/FavouriteButton';
 import { Icon } from '@/components/ui/Icon';
@@ -8,6 +8,7 @@ import { SectionRow } from '@/components/ui/SectionRow';
 import { createThemedStyles } from '@/hooks/useTheme';
 import type { Place } from '@/types/journal';
 
+import { useSheetVisibility } from '../useSheetVisibility';
 import { PlacePickerSheet } from './PlacePickerSheet';
 
 interface PlaceFieldProps {
@@ -19,9 +20,9 @@ interface PlaceFieldProps {
 export function PlaceField({ place, onChange }: PlaceFieldProps): ReactNode {
   const { t } = useTranslation('places');
   const styles = useStyles();
+  const { isVisible, openSheet, closeSheet } = useSheetVisibility();
   // Each opening mounts a new sheet, which starts with an empty search.
-  const [picker, setPicker] = useState({ openCount: 0, isVisible: false });
-  const closePicker = (): void => setPicker((current) => ({ ...current, isVisible: false }));
+  const [openCount, setOpenCount] = useState(0);
 
   return (
     <>
@@ -34,8 +35,8 @@ export function PlaceField({ place, onChange }: PlaceFieldProps): ReactNode {
         title={place?.name ?? t('field.add')}
         subtitle={place?.region}
         onPress={() => {
-          Keyboard.dismiss();
-          setPicker({ openCount: picker.openCount + 1, isVisible: true });
+          setOpenCount(openCount + 1);
+          openSheet();
         }}
         trailing={
           place && (
@@ -47,16 +48,16 @@ export function PlaceField({ place, onChange }: PlaceFieldProps): ReactNode {
           )
         }
       />
-      {picker.openCount > 0 && (
+      {openCount > 0 && (
         <PlacePickerSheet
-          key={picker.openCount}
-          isVisible={picker.isVisible}
+          key={openCount}
+          isVisible={isVisible}
           initialPlace={place}
           onChange={(nextPlace) => {
             onChange(nextPlace);
-            closePicker();
+            closeSheet();
           }}
-          onClose={closePicker}
+          onClose={closeSheet}
         />
       )}
     </>
