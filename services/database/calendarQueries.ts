@@ -1,4 +1,5 @@
 import type { CalendarEvent, DateRange } from '@/types/calendar';
+import { buildDate, getYear } from '@/utils/dates';
 
 import type { SqlExecutor } from './types';
 
@@ -27,14 +28,32 @@ export async function deleteCalendarChanges(executor: SqlExecutor, lastSequence:
 }
 
 /** Returns the years in which an event starts. */
-export async function getCalendarYears(executor: SqlExecutor): Promise<number[]> {
+async function getCalendarYears(executor: SqlExecutor): Promise<number[]> {
   const rows = await executor.getAllAsync<{ year: string }>(
     `SELECT substr(date, 1, 4) AS year
      FROM (SELECT DISTINCT date FROM memories WHERE kind = 'personal' AND deletedAt IS NULL)
-     UNION SELECT substr(date, 1, 4) FROM calendarEvents WHERE repeatsYearly`,
+     UNION SELECT substr(date, 1, 4) FROM yearlyCalendarEvents`,
     [],
   );
   return rows.map((row) => Number(row.year));
+}
+
+/** Returns every year that can hold an event. Next year shows a yearly event whose first occurrence is gone. */
+export async function getAuditRanges(
+  executor: SqlExecutor,
+  changedRanges: DateRange[],
+  currentYear: number,
+): Promise<DateRange[]> {
+  const changedYears = changedRanges.map((range) => getYear(range.startDate));
+  const years = new Set([
+    ...(await getCalendarYears(executor)),
+    ...changedYears,
+    currentYear,
+    currentYear + 1,
+  ]);
+  return [...years]
+    .sort((first, second) => first - second)
+    .map((year) => ({ startDate: buildDate(year, '01-01'), endDate: buildDate(year, '12-31') }));
 }
 
 /** Returns the events that start in `range`. An untitled memory's event has an empty title. */
@@ -48,7 +67,7 @@ export async function getCalendarEvents(executor: SqlExecutor, range: DateRange)
 
 export async function getYearlyMemoryIds(executor: SqlExecutor): Promise<Set<string>> {
   const rows = await executor.getAllAsync<{ memoryId: string }>(
-    'SELECT memoryId FROM calendarEvents WHERE repeatsYearly',
+    'SELECT memoryId FROM yearlyCalendarEvents',
     [],
   );
   return new Set(rows.map((row) => row.memoryId));

@@ -8,16 +8,20 @@ END;`;
 const EVENT_UPDATE = 'UPDATE OF title, date, isMuted, deletedAt';
 
 export const CALENDAR_MIGRATION = `
-CREATE INDEX worldEventMemories ON memories (date) WHERE kind = 'event' AND deletedAt IS NULL;
+CREATE INDEX worldEventMemories ON memories (kind, isMuted) WHERE kind = 'event' AND deletedAt IS NULL;
 
--- What the device calendar should hold. A world event repeats from the year in which it was added, and one of
--- 29 February is put on the 28th, since a yearly rule would skip common years.
+-- A world event repeats from the year in which it was added. One of 29 February is put on the 28th, since a yearly
+-- rule would skip common years.
+CREATE VIEW yearlyCalendarEvents AS
+  SELECT id AS memoryId,
+         strftime('%Y-', createdAt / 1000, 'unixepoch') || replace(monthDay, '02-29', '02-28') AS date, title
+  FROM memories WHERE kind = 'event' AND isMuted = 0 AND deletedAt IS NULL;
+
+-- What the device calendar should hold.
 CREATE VIEW calendarEvents AS
   SELECT id AS memoryId, date, title, 0 AS repeatsYearly
   FROM memories WHERE kind = 'personal' AND isMuted = 0 AND deletedAt IS NULL AND continuationOfId IS NULL
-  UNION ALL
-  SELECT id, strftime('%Y-', createdAt / 1000, 'unixepoch') || replace(monthDay, '02-29', '02-28'), title, 1
-  FROM memories WHERE kind = 'event' AND isMuted = 0 AND deletedAt IS NULL;
+  UNION ALL SELECT *, 1 FROM yearlyCalendarEvents;
 
 -- Has a row while the device calendar exists. Without one, a write to memories records no change.
 CREATE TABLE calendarTracking (id INTEGER PRIMARY KEY);

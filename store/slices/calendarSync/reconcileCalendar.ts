@@ -2,15 +2,13 @@ import i18next from 'i18next';
 
 import {
   deleteCalendarChanges,
+  getAuditRanges,
   getCalendarChanges,
-  getCalendarYears,
   startCalendarTracking,
 } from '@/services/database/calendarQueries';
-import type { SqlExecutor } from '@/services/database/types';
 import { planCalendarWrites } from '@/services/deviceCalendar/planCalendarWrites';
 import type { JournalCalendar } from '@/services/deviceCalendar/types';
-import type { DateRange } from '@/types/calendar';
-import { buildDate, getYear } from '@/utils/dates';
+import { getYear } from '@/utils/dates';
 
 import type { AppThunk, RootState } from '../../types';
 import { settingsChanged } from '../settings/settingsSlice';
@@ -36,24 +34,6 @@ function turnOffCalendarSync(problem: CalendarProblem): AppThunk {
     dispatch(settingsChanged({ calendarSync: false }));
     dispatch(calendarSyncStopped(problem));
   };
-}
-
-/** Returns every year that can hold an event. Next year shows a yearly event whose first occurrence is gone. */
-async function getAuditRanges(
-  database: SqlExecutor,
-  changedRanges: DateRange[],
-  currentYear: number,
-): Promise<DateRange[]> {
-  const changedYears = changedRanges.map((range) => getYear(range.startDate));
-  const years = new Set([
-    ...(await getCalendarYears(database)),
-    ...changedYears,
-    currentYear,
-    currentYear + 1,
-  ]);
-  return [...years]
-    .sort((first, second) => first - second)
-    .map((year) => ({ startDate: buildDate(year, '01-01'), endDate: buildDate(year, '12-31') }));
 }
 
 /** Compares every event once a day and after a failure, and otherwise only the dates that changed. */
