@@ -23,7 +23,7 @@ async function exportFirstPhoto(page) {
   await clickButton(page, 'Export everything');
   const files = unzipSync(await readFile(await (await download).path()));
   const [record] = JSON.parse(Buffer.from(files['photos.json']).toString());
-  return { record, bytes: files[record.localUri] };
+  return { record, bytes: files[record.file] };
 }
 
 test('a memory with photos dated five years ago is badged after a restart', async ({ page }) => {
