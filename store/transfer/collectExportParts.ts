@@ -11,7 +11,7 @@ const PAGE_MEMORY_COUNT = 500;
 
 export type PartLimits = typeof EXPORT_PART_LIMITS;
 
-export interface PartContent extends Pick<ExportedRecords, 'memories' | 'conflicts'> {
+interface PartContent extends Pick<ExportedRecords, 'memories' | 'conflicts'> {
   photoIds: Set<string>;
   /** One date for each photo of `memories` whose file is not on the phone. */
   missingPhotoDates: LocalDate[];

@@ -1,5 +1,6 @@
 import { MAX_TITLE_LENGTH } from '@/constants/limits';
 import type { Memory, Photo, Place, Song } from '@/types/journal';
+import { buildManualSong } from '@/utils/songs';
 
 import { fitText } from './markup/plainText';
 import { deriveImportId } from './parsers/entryCollector';
@@ -18,7 +19,7 @@ export interface EntryRecords {
 /** Converts `entry`, whose readable photos are stored as `photos`, to one memory or several parts. */
 export function buildEntryRecords(entry: ImportedEntry, photos: Photo[]): EntryRecords {
   const place = entry.place && buildPlace(entry.place);
-  const song = entry.song && buildSong(entry.song);
+  const song = entry.song && buildManualSong({ ...entry.song, link: '' });
   const parts = splitEntry(entry.note, photos);
   const memories = parts.map((part, index): Memory => {
     const firstPart: Memory = {
@@ -54,9 +55,4 @@ export function buildEntryRecords(entry: ImportedEntry, photos: Photo[]): EntryR
 function buildPlace(place: NonNullable<ImportedEntry['place']>): Place {
   const key = `place:${place.name}:${place.lat.toFixed(COORDINATE_DIGITS)}:${place.lng.toFixed(COORDINATE_DIGITS)}`;
   return { ...place, id: deriveImportId(key), favourite: false, source: 'custom' };
-}
-
-function buildSong(song: NonNullable<ImportedEntry['song']>): Song {
-  const id = deriveImportId(`song:${JSON.stringify([song.title, song.artist])}`);
-  return { ...song, id, artworkUrl: null, url: null, favourite: false };
 }

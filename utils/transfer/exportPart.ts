@@ -14,7 +14,7 @@ import {
 import { type JournalHtmlOptions, renderJournalHtml } from './journalHtml';
 
 /** The content of one self-contained ZIP. */
-export interface ExportPart {
+interface ExportPart {
   records: ExportedRecords;
   settings: PortableSettings;
   /** The photos of `records` whose files are on the phone. */

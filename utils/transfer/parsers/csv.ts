@@ -1,13 +1,13 @@
 import Papa from 'papaparse';
 
-export interface CsvRow {
+interface CsvRow {
   /** One-based, as a spreadsheet numbers it. */
   rowNumber: number;
   /** Null if an unbalanced quote makes the row unreadable. */
   fields: string[] | null;
 }
 
-export interface CsvTable {
+interface CsvTable {
   /** Lower case, with underscores between words. */
   columnNames: string[];
   rows: CsvRow[];
