@@ -19,6 +19,8 @@ import type { SyncBinding } from '@/types/sync';
 import { AccountSection } from './AccountSection';
 import { SyncStatusCard } from './SyncStatusCard';
 
+const capitalizeText = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
+
 export function SignedInView({ account }: { account: SyncBinding }): ReactNode {
   const { t } = useTranslation('sync');
   const navigation = useNavigation();
@@ -78,7 +80,7 @@ export function SignedInView({ account }: { account: SyncBinding }): ReactNode {
         <SectionRow
           icon="clock"
           title={t('details.lastSynced')}
-          value={lastSyncedLabel ?? t('details.notYet')}
+          value={lastSyncedLabel ? capitalizeText(lastSyncedLabel) : t('details.notYet')}
         />
         <SectionRow
           icon="upload"

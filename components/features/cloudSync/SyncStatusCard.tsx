@@ -39,7 +39,7 @@ function PhotoProgress({ jobName, pendingCount }: PhotoProgressProps): ReactNode
   const label = t(`progress.${jobName}`, { position: completedCount + 1, totalCount });
   return (
     <View style={styles.progress}>
-      <ProgressBar progress={completedCount / totalCount} label={label} />
+      <ProgressBar progress={completedCount / totalCount} label={label} style={styles.track} />
       <Text aria-hidden variant="caption" tone="inverseSecondary">
         {label}
       </Text>
@@ -79,4 +79,5 @@ const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg, minHeight: 66 },
   texts: { flex: 1, gap: 2 },
   progress: { gap: spacing.sm },
+  track: { backgroundColor: 'rgba(0, 0, 0, 0.4)' },
 });

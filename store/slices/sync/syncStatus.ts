@@ -31,5 +31,6 @@ export function selectSyncStatus(state: RootState, summary: SyncSummary | undefi
   if (sync.jobs.uploads.isRunning && summary.pendingUploadCount > 0) return 'transferringPhotos';
   if (sync.jobs.downloads.isRunning && summary.pendingDownloadCount > 0) return 'transferringPhotos';
   if (!selectIsPremium(state)) return 'downloadOnly';
-  return summary.rejectedCount > 0 ? 'rejected' : 'upToDate';
+  if (summary.rejectedCount > 0) return 'rejected';
+  return summary.pendingChangeCount + summary.pendingUploadCount > 0 ? 'syncing' : 'upToDate';
 }
