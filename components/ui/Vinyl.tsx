@@ -57,7 +57,14 @@ export function Vinyl({
     >
       <Animated.View style={[StyleSheet.absoluteFill, rotationStyle]}>
         <Svg width={size} height={size} viewBox="0 0 100 100">
-          <Circle cx={50} cy={50} r={50} fill={colors.vinyl} />
+          <Circle
+            cx={50}
+            cy={50}
+            r={49.6}
+            fill={colors.vinyl}
+            stroke={colors.borderStrong}
+            strokeWidth={0.8}
+          />
           <Path d={GROOVE_PATH} fill="none" stroke={colors.print} strokeOpacity={0.07} strokeWidth={0.7} />
           {SHEEN_PATHS.map((path) => (
             <Path key={path} d={path} transform="rotate(45 50 50)" fill={colors.print} fillOpacity={0.035} />

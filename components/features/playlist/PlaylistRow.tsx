@@ -63,5 +63,5 @@ const useStyles = createThemedStyles(({ colors, radii, shadows, spacing }) => ({
     boxShadow: shadows.card,
   },
   separator: { marginHorizontal: spacing.card },
-  date: { marginRight: spacing.xs },
+  date: { marginRight: spacing.sm },
 }));

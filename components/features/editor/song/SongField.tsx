@@ -57,7 +57,12 @@ export function SongField({ song, onChange }: SongFieldProps): ReactNode {
           )
         }
       />
-      <Sheet isVisible={isPickerVisible} onClose={() => setIsPickerVisible(false)} title={t('picker.title')}>
+      <Sheet
+        isVisible={isPickerVisible}
+        onClose={() => setIsPickerVisible(false)}
+        title={t('picker.title')}
+        isFullHeight
+      >
         <SongPicker
           currentSong={song}
           onPick={(pickedSong) => void pickSong(pickedSong)}

@@ -1,8 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { SearchField } from '@/components/ui/SearchField';
+import { spacing } from '@/constants/theme';
 import { useServices } from '@/hooks/useServices';
 import type { Song } from '@/types/journal';
 import { isCatalogSong } from '@/utils/songs';
@@ -25,7 +27,11 @@ export function SongPicker({ currentSong, onPick, onRemove }: SongPickerProps): 
   const [term, setTerm] = useState('');
 
   return (
-    <>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroll}
+      contentContainerStyle={styles.content}
+    >
       {isFormVisible ? (
         <SongForm editedSong={isEditing ? currentSong : null} initialTitle={term} onSubmit={onPick} />
       ) : (
@@ -43,6 +49,12 @@ export function SongPicker({ currentSong, onPick, onRemove }: SongPickerProps): 
         />
       )}
       {currentSong && <Button variant="text" tone="accent" label={t('remove')} onPress={onRemove} />}
-    </>
+    </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  // Reaches the sheet's edges, so that shadows are not clipped.
+  scroll: { marginHorizontal: -spacing.screen },
+  content: { gap: spacing.lg, paddingHorizontal: spacing.screen, paddingBottom: spacing.lg },
+});
