@@ -34,6 +34,17 @@ test('Shuffle deals different memories by button and by swipe in both directions
   expect(new Set(cardTexts).size).toBe(4);
 });
 
+test('Shuffle keeps the card after a short drag, and still opens it on a tap', async ({ page }) => {
+  await openPreview(page, '/shuffle');
+  const cardText = await readCard(page, 1);
+
+  await dragCard(page, -20);
+  expect(await readCard(page, 1)).toBe(cardText);
+
+  await getCard(page).click();
+  await expect(page.getByRole('button', { name: 'Edit' })).toBeVisible();
+});
+
 test('Shuffle replaces a memory that was opened and muted', async ({ page }) => {
   await openPreview(page, '/shuffle');
   const mutedCardText = await readCard(page, 1);
@@ -43,5 +54,5 @@ test('Shuffle replaces a memory that was opened and muted', async ({ page }) => 
   await page.getByRole('button', { name: 'Undo' }).waitFor();
   await page.getByRole('button', { name: 'Back', exact: true }).click();
 
-  expect(await readCard(page, 1)).not.toBe(mutedCardText);
+  await expect.poll(() => readCard(page, 1)).not.toBe(mutedCardText);
 });

@@ -5,14 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { MemoryPhoto } from '@/components/shared/MemoryPhoto';
 import { MemoryLetter } from '@/components/shared/postcard/MemoryLetter';
 import { YearsAgoBadge } from '@/components/shared/YearsAgoBadge';
-import { Card } from '@/components/ui/Card';
 import { IconLabel } from '@/components/ui/IconLabel';
-import { TactilePressable } from '@/components/ui/TactilePressable';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import type { MemorySummary } from '@/types/journal';
 
+const PADDING = 14;
 /** Below this card height, the texts under a photo take one line each. */
 const COMPACT_HEIGHT = 400;
 /** The card's padding and the rows under a letter. */
@@ -20,13 +19,13 @@ const LETTER_MARGIN_HEIGHT = 96;
 
 interface CardFaceProps {
   memory: MemorySummary;
-  /** The card's height divided by the font scale. */
+  /** The card's size divided by the font scale. */
+  width: number;
   height: number;
-  onPress: () => void;
 }
 
-export function CardFace({ memory, height, onPress }: CardFaceProps): ReactNode {
-  const { t } = useTranslation(['shuffle', 'memory']);
+export function CardFace({ memory, width, height }: CardFaceProps): ReactNode {
+  const { t } = useTranslation('memory');
   const { formatStamp } = useDateFormatter();
   const { title, photos, place, song } = memory;
   const [photo] = photos;
@@ -35,53 +34,42 @@ export function CardFace({ memory, height, onPress }: CardFaceProps): ReactNode 
   const isEvent = memory.kind === 'event';
 
   return (
-    // Only the content shows the press: a translucent card would reveal the deck under it.
-    <Card style={styles.card}>
-      <TactilePressable
-        testID="shuffle-card"
-        accessibilityHint={t('openHint')}
-        onPress={onPress}
-        style={styles.content}
-      >
-        {photo ? (
-          <MemoryPhoto photoId={photo.id} style={styles.photo} />
-        ) : (
-          <MemoryLetter memory={memory} height={height - LETTER_MARGIN_HEIGHT} />
-        )}
-        <View style={styles.dateRow}>
-          <Text variant="badge" tone="secondary">
-            {formatStamp(memory.date)}
-          </Text>
-          <YearsAgoBadge date={memory.date} />
+    <View style={styles.content}>
+      {photo ? (
+        <MemoryPhoto photoId={photo.id} style={styles.photo} />
+      ) : (
+        <MemoryLetter memory={memory} width={width - 2 * PADDING} height={height - LETTER_MARGIN_HEIGHT} />
+      )}
+      <View style={styles.dateRow}>
+        <Text variant="badge" tone="secondary">
+          {formatStamp(memory.date)}
+        </Text>
+        <YearsAgoBadge date={memory.date} />
+      </View>
+      {photo && title !== '' && (
+        <Text variant="heading" numberOfLines={lineCount}>
+          {title}
+        </Text>
+      )}
+      {photo && excerpt !== '' && (
+        <Text variant="cardNote" numberOfLines={lineCount}>
+          {excerpt}
+        </Text>
+      )}
+      {(isEvent || place || (photo && song) || photos.length > 1) && (
+        <View style={styles.labels}>
+          {isEvent && <IconLabel icon="globe" label={t('worldEvent')} />}
+          {place && <IconLabel icon="map-pin" label={place.name} />}
+          {photo && song && <IconLabel icon="music" label={song.title} />}
+          {photos.length > 1 && <IconLabel icon="image" label={t('photoCount', { count: photos.length })} />}
         </View>
-        {photo && title !== '' && (
-          <Text variant="heading" numberOfLines={lineCount}>
-            {title}
-          </Text>
-        )}
-        {photo && excerpt !== '' && (
-          <Text variant="cardNote" numberOfLines={lineCount}>
-            {excerpt}
-          </Text>
-        )}
-        {(isEvent || place || (photo && song) || photos.length > 1) && (
-          <View style={styles.labels}>
-            {isEvent && <IconLabel icon="globe" label={t('memory:worldEvent')} />}
-            {place && <IconLabel icon="map-pin" label={place.name} />}
-            {photo && song && <IconLabel icon="music" label={song.title} />}
-            {photos.length > 1 && (
-              <IconLabel icon="image" label={t('memory:photoCount', { count: photos.length })} />
-            )}
-          </View>
-        )}
-      </TactilePressable>
-    </Card>
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1, padding: 0 },
-  content: { flex: 1, gap: spacing.xs, padding: 14, paddingBottom: spacing.card },
+  content: { flex: 1, gap: spacing.xs, padding: PADDING, paddingBottom: spacing.card },
   photo: { flex: 1, height: 'auto', borderRadius: 6 },
   dateRow: {
     flexDirection: 'row',

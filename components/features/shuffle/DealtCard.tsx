@@ -1,4 +1,5 @@
-import { type ReactNode, useEffect, useEffectEvent } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -14,6 +15,8 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { Card } from '@/components/ui/Card';
+import { TactilePressable } from '@/components/ui/TactilePressable';
 import { motion } from '@/constants/theme';
 import { useHaptics } from '@/hooks/useHaptics';
 import { getSwipeStep } from '@/utils/swipe';
@@ -33,13 +36,17 @@ const FADE_TIMING = { duration: motion.fadeDurationMs, reduceMotion: ReduceMotio
 interface DealtCardProps {
   /** Moves the card off the screen, then calls `onExited`. */
   isDiscarded: boolean;
+  onPress: () => void;
   onSwipe: () => void;
   onExited: () => void;
   children: ReactNode;
 }
 
 /** Flips face up when it mounts and follows a horizontal drag. With Reduce Motion it only fades. */
-export function DealtCard({ isDiscarded, onSwipe, onExited, children }: DealtCardProps): ReactNode {
+export function DealtCard({ isDiscarded, onPress, onSwipe, onExited, children }: DealtCardProps): ReactNode {
+  const { t } = useTranslation('shuffle');
+  // True until the card is at rest again, so that releasing a drag is not also a press.
+  const [isDragged, setIsDragged] = useState(false);
   const haptics = useHaptics();
   const isMotionReduced = useReducedMotion();
   const exitOffset = useWindowDimensions().width * EXIT_DISTANCE;
@@ -74,11 +81,16 @@ export function DealtCard({ isDiscarded, onSwipe, onExited, children }: DealtCar
     .enabled(!isDiscarded)
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .failOffsetY([-SCROLL_DISTANCE, SCROLL_DISTANCE])
+    .onStart(() => scheduleOnRN(setIsDragged, true))
     .onUpdate((event) => offset.set(event.translationX))
     .onEnd((event, isCompleted) => {
       const step = isCompleted ? getSwipeStep(event.translationX, event.velocityX) : 0;
       if (step === 0) {
-        offset.set(withSpring(0, motion.sheetSpring));
+        offset.set(
+          withSpring(0, motion.sheetSpring, (isFinished) => {
+            if (isFinished) scheduleOnRN(setIsDragged, false);
+          }),
+        );
         return;
       }
       if (!isMotionReduced) offset.set(withTiming(-step * exitOffset, EXIT_TIMING));
@@ -107,7 +119,18 @@ export function DealtCard({ isDiscarded, onSwipe, onExited, children }: DealtCar
         aria-live={isDiscarded ? 'off' : 'polite'}
         style={[StyleSheet.absoluteFill, isDiscarded && styles.untouchable, cardStyle]}
       >
-        {children}
+        {/* Only the content shows a press: a translucent card would reveal the deck under it. */}
+        <Card style={styles.card}>
+          <TactilePressable
+            testID="shuffle-card"
+            accessibilityHint={t('openHint')}
+            disabled={isDragged || isDiscarded}
+            onPress={onPress}
+            style={styles.content}
+          >
+            {children}
+          </TactilePressable>
+        </Card>
         <Animated.View style={[StyleSheet.absoluteFill, styles.untouchable, backStyle]}>
           <CardBack />
         </Animated.View>
@@ -117,5 +140,7 @@ export function DealtCard({ isDiscarded, onSwipe, onExited, children }: DealtCar
 }
 
 const styles = StyleSheet.create({
+  card: { flex: 1, padding: 0 },
+  content: { flex: 1 },
   untouchable: { pointerEvents: 'none' },
 });

@@ -36,7 +36,9 @@ export function ShuffleDeck({ card, onOpen, onSwipe }: ShuffleDeckProps): ReactN
   // The previous card stays mounted under its key, so that its exit continues from the release point.
   const [cards, setCards] = useState<{ top?: ShuffleCard; discarded?: ShuffleCard }>({ top: card });
   if (card !== cards.top) {
-    setCards({ top: card, discarded: card?.key === cards.top?.key ? cards.discarded : cards.top });
+    // A memory that was muted or deleted disappears at once, with no exit.
+    const isRequested = card?.requestIndex !== cards.top?.requestIndex;
+    setCards({ top: card, discarded: isRequested ? cards.top : cards.discarded });
   }
   const removeDiscardedCard = (key: string): void =>
     setCards((current) => (current.discarded?.key === key ? { top: current.top } : current));
@@ -61,13 +63,14 @@ export function ShuffleDeck({ card, onOpen, onSwipe }: ShuffleDeckProps): ReactN
                   <DealtCard
                     key={dealtCard.key}
                     isDiscarded={dealtCard === cards.discarded}
+                    onPress={() => onOpen(dealtCard.memory.id)}
                     onSwipe={onSwipe}
                     onExited={() => removeDiscardedCard(dealtCard.key)}
                   >
                     <CardFace
                       memory={dealtCard.memory}
+                      width={size.width / fontScale}
                       height={size.height / fontScale}
-                      onPress={() => onOpen(dealtCard.memory.id)}
                     />
                   </DealtCard>
                 ),

@@ -6,6 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { Vinyl } from '@/components/ui/Vinyl';
 import { spacing } from '@/constants/theme';
 import { useMemoryTitle } from '@/hooks/useMemoryTitle';
+import { useTheme } from '@/hooks/useTheme';
 import { useAppSelector } from '@/store/hooks';
 import type { MemorySummary } from '@/types/journal';
 import { parseDate } from '@/utils/dates';
@@ -20,29 +21,37 @@ const HILLS_HEIGHT = 64;
 const HILL_PATHS = ['M0 26q40-30 92-6t104-6 104 8v42H0z', 'M0 46q62-22 132-4t168-10v32H0z'];
 /** The stamp, the padding and the gaps. */
 const MARGIN_HEIGHT = STAMP_HEIGHT + 2 * spacing.md + spacing.xs;
+const MARGIN_WIDTH = 2 * (spacing.md + spacing.xs);
+/** Low enough that text keeps a contrast of 4.5 where the tint and both hills overlap. */
+const TINT_OPACITIES = { light: 0.24, dark: 0.12 };
 
 interface MemoryLetterProps {
   memory: Pick<MemorySummary, 'date' | 'kind' | 'title' | 'excerpt' | 'song' | 'place'>;
-  /** The available height, which decides the type size and how many lines are shown. */
+  /** The available size, which decides the type size and how many lines are shown. */
+  width: number;
   height: number;
   allowFontScaling?: boolean;
 }
 
 /** A memory without a photo, set as a stamped letter in its season's colour. Fills the free height of a column. */
-export function MemoryLetter({ memory, height, allowFontScaling }: MemoryLetterProps): ReactNode {
+export function MemoryLetter({ memory, width, height, allowFontScaling }: MemoryLetterProps): ReactNode {
   const getMemoryTitle = useMemoryTitle();
   const countryCode = useAppSelector((state) => state.settings.countryCode);
   const seasonColor = DIAL_PALETTE.seasons[getSeasonIndex(parseDate(memory.date).month(), countryCode)]!;
+  const tintOpacity = TINT_OPACITIES[useTheme().colorScheme];
   const { song } = memory;
   const note = memory.excerpt.trim().replace(/\n\s*\n/g, '\n');
   // The note of an added world event repeats its title.
   const titleAboveNote = memory.kind === 'event' ? '' : memory.title;
   const title = note === '' ? getMemoryTitle(memory) : titleAboveNote;
-  const layout = getLetterLayout(title, note, height - MARGIN_HEIGHT - (song ? VINYL_SIZE : 0));
+  const layout = getLetterLayout(title, note, {
+    width: width - MARGIN_WIDTH,
+    height: height - MARGIN_HEIGHT - (song ? VINYL_SIZE : 0),
+  });
 
   return (
     <View style={styles.letter}>
-      <View style={[styles.tint, { backgroundColor: seasonColor }]} />
+      <View style={[StyleSheet.absoluteFill, { backgroundColor: seasonColor, opacity: tintOpacity }]} />
       <Svg
         width="100%"
         height={HILLS_HEIGHT}
@@ -51,7 +60,7 @@ export function MemoryLetter({ memory, height, allowFontScaling }: MemoryLetterP
         style={styles.hills}
       >
         {HILL_PATHS.map((path) => (
-          <Path key={path} d={path} fill={seasonColor} fillOpacity={0.17} />
+          <Path key={path} d={path} fill={seasonColor} fillOpacity={tintOpacity} />
         ))}
       </Svg>
       <View style={styles.content}>
@@ -98,7 +107,6 @@ export function MemoryLetter({ memory, height, allowFontScaling }: MemoryLetterP
 
 const styles = StyleSheet.create({
   letter: { flex: 1, overflow: 'hidden', borderRadius: 6 },
-  tint: { position: 'absolute', inset: 0, opacity: 0.2 },
   hills: { position: 'absolute', bottom: 0 },
   content: { flex: 1, padding: spacing.md },
   texts: { flex: 1, justifyContent: 'center', gap: spacing.xs, paddingHorizontal: spacing.xs },

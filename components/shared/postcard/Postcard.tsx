@@ -50,6 +50,7 @@ export function Postcard({ memory, photoId, width, ref }: PostcardProps): ReactN
           {photoId === null ? (
             <MemoryLetter
               memory={{ ...memory, excerpt: memory.note }}
+              width={width - inset}
               height={contentHeight}
               allowFontScaling={false}
             />

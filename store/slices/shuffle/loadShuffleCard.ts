@@ -7,6 +7,7 @@ import { cardDealt } from './shuffleSlice';
 export interface ShuffleCard {
   /** Differs between consecutive deals, also of the same memory. */
   key: string;
+  requestIndex: number;
   memory: MemorySummary;
   /** The eligible memories shown in the current round, this one included. */
   seenCount: number;
@@ -39,6 +40,7 @@ export function loadShuffleCard(): AppThunk<Promise<ShuffleCard | null>> {
     const memory = currentMemory ?? (await dispatch(dealMemory()));
     if (!memory) return null;
     const seenCount = await countEligibleIds(database, today.date, getState().shuffle.seenIds);
-    return { key: `${shuffle.requestIndex}/${memory.id}`, memory, seenCount };
+    const { requestIndex } = shuffle;
+    return { key: `${requestIndex}/${memory.id}`, requestIndex, memory, seenCount };
   };
 }
