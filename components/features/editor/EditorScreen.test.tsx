@@ -97,7 +97,7 @@ describe('saving', () => {
   });
 
   test('refuses a note over the limit without truncating it', async () => {
-    await renderApplication();
+    const { services } = await renderApplication();
     await openEditor();
     await fillEditor({ note: 'a'.repeat(10_002) });
 
@@ -105,6 +105,7 @@ describe('saving', () => {
 
     expect(screen.getByText('The note can have 10,000 characters. Shorten it, then save.')).toBeVisible();
     expect(screen.getByText('2 characters too many')).toBeVisible();
+    expect(await readMemories(services)).toEqual([]);
   });
 });
 

@@ -17,6 +17,7 @@ import {
 import type { Draft } from '@/types/drafts';
 import type { MemoryDetails } from '@/types/journal';
 import { findDraftError, hasContent } from '@/utils/drafts';
+import type { OperationError } from '@/utils/errors';
 
 import type { DraftController } from './useDraft';
 
@@ -24,7 +25,7 @@ const LIMITS = { titleLimit: MAX_TITLE_LENGTH, noteLimit: MAX_NOTE_LENGTH, photo
 
 interface DraftActions {
   isSaving: boolean;
-  /** Why the last action failed. The next edit clears it. */
+  /** Why the last action failed, until the next edit, or else why the draft cannot be saved. */
   failureMessage: string | null;
   saveDraft(): void;
   /** Discards the draft, then shows the stored memory or a blank form. */
@@ -47,15 +48,11 @@ export function useDraftActions(
   const [commit, { isLoading: isSaving }] = useCommitDraftMutation();
   const [discard] = useDiscardDraftMutation();
   const [moveIntoMemory] = useMoveDraftIntoMemoryMutation();
-  const [failure, setFailure] = useState<{ draft: Draft; message: string } | null>(null);
-
-  function reportFailure(draft: Draft, message: string): false {
-    setFailure({ draft, message });
-    return false;
-  }
+  const [failure, setFailure] = useState<{ draft: Draft; code: OperationError['code'] } | null>(null);
 
   function reportWriteError(draft: Draft, error: { code?: string }): false {
-    return reportFailure(draft, t(error.code === 'storageFull' ? 'errors.storageFull' : 'errors.unknown'));
+    setFailure({ draft, code: error.code === 'storageFull' ? 'storageFull' : 'unknown' });
+    return false;
   }
 
   function announceNewMemory({ id, date }: Draft): void {
@@ -68,8 +65,7 @@ export function useDraftActions(
 
   function saveDraft(): void {
     void consumeDraft(async (draft) => {
-      const draftError = findDraftError(draft, memory, today);
-      if (draftError) return reportFailure(draft, t(`errors.${draftError}`, LIMITS));
+      if (findDraftError(draft, memory, today)) return false;
 
       setFailure(null);
       Keyboard.dismiss();
@@ -104,6 +100,8 @@ export function useDraftActions(
     });
   }
 
-  const failureMessage = failure?.draft === currentDraft ? failure.message : null;
+  const errorCode =
+    failure?.draft === currentDraft ? failure.code : findDraftError(currentDraft, memory, today);
+  const failureMessage = errorCode && t(`errors.${errorCode}`, LIMITS);
   return { isSaving, failureMessage, saveDraft, discardDraft, addToMemory };
 }

@@ -91,6 +91,7 @@ test('text over the limit opens whole, with the excess counted', async () => {
   await launchWithShare({ text: 'a'.repeat(10_500) });
 
   expect(await screen.findByText('500 characters too many')).toBeVisible();
+  expect(screen.getByText(/The note can have 10,000 characters/)).toBeVisible();
 });
 
 test.each([
