@@ -1,16 +1,8 @@
 import { getCategories } from '@/services/database/categoryQueries';
-import { deleteMemory, restoreMemory, saveMemory, setMemoryMuted } from '@/services/database/memoryCommands';
+import { deleteMemory, restoreMemory, setMemoryMuted } from '@/services/database/memoryCommands';
 import { getDateCounts, getDayMemories, getMemory } from '@/services/database/memoryQueries';
 import type { MonthDay } from '@/types/dates';
-import type {
-  Category,
-  DateCount,
-  MemoryDetails,
-  MemoryInput,
-  MemorySummary,
-  RestoreOutcome,
-  SaveOutcome,
-} from '@/types/journal';
+import type { Category, DateCount, MemoryDetails, MemorySummary, RestoreOutcome } from '@/types/journal';
 
 import { createQueryFn, createWriteFn } from './createQueryFn';
 import { journalApi } from './journalApi';
@@ -35,7 +27,6 @@ const memoryApi = journalApi.injectEndpoints({
       queryFn: createQueryFn((_, { services }) => getCategories(services.database)),
       providesTags: ['Journal'],
     }),
-    saveMemory: build.mutation<SaveOutcome, MemoryInput>({ queryFn: createWriteFn(saveMemory) }),
     deleteMemory: build.mutation<void, string>({ queryFn: createWriteFn(deleteMemory) }),
     restoreMemory: build.mutation<RestoreOutcome, string>({ queryFn: createWriteFn(restoreMemory) }),
     setMemoryMuted: build.mutation<void, { memoryId: string; isMuted: boolean }>({
@@ -53,6 +44,5 @@ export const {
   useGetDayMemoriesQuery,
   useGetMemoryQuery,
   useRestoreMemoryMutation,
-  useSaveMemoryMutation,
   useSetMemoryMutedMutation,
 } = memoryApi;
