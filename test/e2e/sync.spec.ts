@@ -1,12 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import {
-  clickButton,
-  getEditorInput,
-  getSamplePhotoPaths,
-  openEditor,
-  pickPhotos,
-} from '@/test/support/editorSteps';
+import { clickButton, getEditorInput, getSamplePhotoPaths, pickPhotos } from '@/test/support/editorSteps';
 import { expect, openPreview } from '@/test/support/preview';
 import { TEST_EMAIL } from '@/test/support/sync/createSyncClient';
 import { signIn, test } from '@/test/support/sync/signInSteps';
@@ -29,7 +23,7 @@ async function waitForCard(page: Page, title: string, hasPhoto: boolean) {
 }
 
 async function expectMemoryToArrive(writer: Page, reader: Page, title: string, photoName: string) {
-  await openEditor(writer);
+  await clickButton(writer, 'Add a memory on June 14');
   await getEditorInput(writer, 'Title').fill(title);
   await pickPhotos(writer, getSamplePhotoPaths(photoName));
   await expect(writer.getByRole('button', { name: 'Photo 1 of 1' })).toBeVisible();

@@ -1,3 +1,4 @@
+import moment from 'moment';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -22,7 +23,7 @@ interface VersionCardProps {
 /** Shows every field of one version in full, so that the user can see what differs. */
 export function VersionCard({ version, isCurrent = false }: VersionCardProps): ReactNode {
   const { t } = useTranslation('sync');
-  const { formatDate, formatTimestamp } = useDateFormatter();
+  const { formatDate, formatTime, formatTimestamp } = useDateFormatter();
   const { date, title, note, photos, category, song, place, isMuted, updatedAt } = version;
   return (
     <Card variant={isCurrent ? 'dashed' : 'paper'} style={styles.card}>
@@ -32,7 +33,10 @@ export function VersionCard({ version, isCurrent = false }: VersionCardProps): R
           tone={isCurrent ? 'secondary' : 'accent'}
         />
         <Text variant="caption" tone="secondary">
-          {t('conflict.editedOn', { date: formatTimestamp(updatedAt) })}
+          {t('conflict.editedOn', {
+            date: formatTimestamp(updatedAt),
+            time: formatTime(moment(updatedAt).format('HH:mm')),
+          })}
         </Text>
       </View>
       {title !== '' && (
