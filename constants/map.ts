@@ -17,5 +17,5 @@ export const MAP_PIN_SIZE = { width: 48, height: 60 };
 /** The tiles are generated from these colours: run `npm run generate:tiles` after a change. */
 export const MAP_COLORS: Record<ColorScheme, Record<'sea' | 'shallows' | 'land' | 'ink', string>> = {
   light: { sea: '#B7CABD', shallows: '#C9D7C7', land: '#F0E2C0', ink: '#54401F' },
-  dark: { sea: '#0F201F', shallows: '#162C2A', land: '#352C20', ink: '#D9C391' },
+  dark: { sea: '#122726', shallows: '#193332', land: '#1F1A13', ink: '#D9C391' },
 };

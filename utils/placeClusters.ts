@@ -10,7 +10,7 @@ const CLUSTER_RADIUS_POINTS = 40;
 /** Pins this far outside the view are included, so that they slide in during a drag. */
 const VIEW_MARGIN_POINTS = 120;
 
-/** One pin: a single place, or several that would overlap. */
+/** One pin: a single place, or several that would overlap. It stands on the first, since a centroid can be at sea. */
 export interface PlaceCluster extends Coordinate {
   id: string;
   /** The place with the most memories is first. */
@@ -51,12 +51,12 @@ export function createPlaceClusterIndex(places: VisitedPlace[]): PlaceClusterInd
         width: width + margin,
         height: height + margin,
       });
-      return index.getClusters([west, south, east, north], camera.zoom).map(({ geometry, properties }) => {
+      return index.getClusters([west, south, east, north], camera.zoom).map(({ properties }) => {
         const clusterPlaces = getPlaces(properties);
         return {
           id: 'cluster_id' in properties ? String(properties.cluster_id) : properties.id,
-          lng: geometry.coordinates[0]!,
-          lat: geometry.coordinates[1]!,
+          lng: clusterPlaces[0]!.lng,
+          lat: clusterPlaces[0]!.lat,
           places: clusterPlaces,
           memoryCount: clusterPlaces.reduce((sum, place) => sum + place.memoryCount, 0),
         };

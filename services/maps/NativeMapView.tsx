@@ -3,14 +3,7 @@ import { Platform, View } from 'react-native';
 import MapView, { Marker, type Region, UrlTile } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import {
-  MAP_COLORS,
-  MAP_PIN_SIZE,
-  MAX_TILE_LEVEL,
-  MAX_ZOOM,
-  TILE_SIZE_PIXELS,
-  TILE_SIZE_POINTS,
-} from '@/constants/map';
+import { MAP_PIN_SIZE, MAX_TILE_LEVEL, MAX_ZOOM, TILE_SIZE_PIXELS, TILE_SIZE_POINTS } from '@/constants/map';
 import { motion } from '@/constants/theme';
 import type { Camera, Size } from '@/types/places';
 import { getVisibleBounds } from '@/utils/mapGeometry';
@@ -53,7 +46,10 @@ export function NativeMapView({
 }: MapViewProps): ReactNode {
   const mapRef = useRef<MapView>(null);
   const isMotionReduced = useReducedMotion();
-  const directoryUri = tiles.files.getUri(tiles.directory).replace(/\/$/, '');
+  // A URI escapes braces, so the template is derived from the URI of the first tile.
+  const urlTemplate = tiles.files
+    .getUri(`${tiles.directory}/0-0-0.png`)
+    .replace(/0-0-0\.png$/, '{z}-{x}-{y}.png');
 
   useImperativeHandle(ref, () => ({
     moveCamera: (camera) =>
@@ -75,8 +71,6 @@ export function NativeMapView({
       initialRegion={toRegion(initialCamera, size)}
       mapType={Platform.OS === 'android' ? 'none' : 'standard'}
       userInterfaceStyle={colorScheme}
-      loadingEnabled
-      loadingBackgroundColor={MAP_COLORS[colorScheme].sea}
       maxZoomLevel={MAX_ZOOM}
       rotateEnabled={false}
       pitchEnabled={false}
@@ -86,9 +80,9 @@ export function NativeMapView({
       onRegionChangeComplete={(region) => void reportCamera(region)}
     >
       <UrlTile
-        key={directoryUri}
+        key={urlTemplate}
         testID="native-map-tiles"
-        urlTemplate={`${directoryUri}/{z}-{x}-{y}.png`}
+        urlTemplate={urlTemplate}
         tileSize={TILE_SIZE_PIXELS}
         maximumNativeZ={MAX_TILE_LEVEL}
         shouldReplaceMapContent

@@ -1,8 +1,9 @@
+import { openEditor } from '@/test/support/editorSteps';
 import { expect, openPreview, test } from '@/test/support/preview';
 
 test('a favourite city gets a pin that leads to its memory', async ({ page }) => {
   await openPreview(page, '/map', { journal: 'empty', location: 'denied' });
-  await page.getByRole('button', { name: 'Add a memory' }).first().click();
+  await openEditor(page);
   await page.getByLabel('Title').fill('Pierogi at midnight');
   await page.getByRole('button', { name: 'Add a place' }).click();
   await page.getByRole('button', { name: 'Use current location' }).click();
@@ -20,7 +21,7 @@ test('a favourite city gets a pin that leads to its memory', async ({ page }) =>
 
 test('dragging the map sets the pin of a typed place', async ({ page }) => {
   await openPreview(page, '/map', { journal: 'empty' });
-  await page.getByRole('button', { name: 'Add a memory' }).first().click();
+  await openEditor(page);
   await page.getByRole('button', { name: 'Add a place' }).click();
   await page.getByRole('searchbox').fill('Our cabin');
   await page.getByRole('button', { name: 'Add “Our cabin”' }).click();
@@ -37,4 +38,18 @@ test('dragging the map sets the pin of a typed place', async ({ page }) => {
   await expect(page.getByRole('button', { name: 'Our cabin', exact: true })).not.toContainText(
     'New York City',
   );
+});
+
+test('pressing a cluster during another movement brings its places into view', async ({ page }) => {
+  await openPreview(page, '/map');
+  const cluster = page.getByRole('button', { name: /and 2 more places/ });
+  await cluster.waitFor();
+
+  // A real click would wait for the movement to end.
+  await page.getByRole('button', { name: 'Zoom out' }).dispatchEvent('click');
+  await cluster.dispatchEvent('click');
+
+  await expect(page.getByRole('button', { name: /^St Ives,/ })).toBeInViewport();
+  await page.getByRole('button', { name: /^Keswick,/ }).click();
+  await expect(page.getByRole('button', { name: /^Keswick,/ })).toBeInViewport({ ratio: 1 });
 });

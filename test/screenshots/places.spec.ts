@@ -25,7 +25,7 @@ test('the Map, a place and the list of places', async ({ page }) => {
   await getButton(page, 'List places').click();
   await captureScreenshots(page, 'map-list');
 
-  await getButton(page, 'Close').click();
+  await openPreview(page, '/map');
   await getButton(page, /and 2 more places/).click();
   await captureScreenshots(page, 'map-zoomed');
 

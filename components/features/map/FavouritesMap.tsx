@@ -9,7 +9,7 @@ import { MapZoomButtons } from '@/components/shared/map/MapZoomButtons';
 import { IconButton } from '@/components/ui/IconButton';
 import { Grain } from '@/components/ui/Materials';
 import { MAP_PIN_SIZE } from '@/constants/map';
-import { spacing } from '@/constants/theme';
+import { sizes, spacing } from '@/constants/theme';
 import { useBottomClearance } from '@/hooks/useBottomClearance';
 import { useTheme } from '@/hooks/useTheme';
 import type { MapMarker, MapViewHandle } from '@/services/maps/types';
@@ -24,7 +24,7 @@ import { useMapSelection } from './useMapSelection';
 
 const CARD_HEIGHT_RATIO = 0.36;
 
-const FIT_MARGIN = 44;
+const FIT_MARGIN_POINTS = 44;
 
 interface FavouritesMapProps {
   /** Not empty. */
@@ -40,11 +40,12 @@ export function FavouritesMap({ places, tiles, size }: FavouritesMapProps): Reac
   const bottomClearance = useBottomClearance();
   const insets = {
     top: useSafeAreaInsets().top + MAP_HEADER_HEIGHT + MAP_PIN_SIZE.height,
-    bottom: bottomClearance + spacing.xl,
-    horizontal: FIT_MARGIN,
+    bottom: bottomClearance + sizes.touchTarget + spacing.lg,
+    horizontal: FIT_MARGIN_POINTS,
   };
   const cardHeight = Math.round(size.height * CARD_HEIGHT_RATIO);
-  const selection = useMapSelection({ places, size, insets, cardHeight, mapRef });
+  const insetsWithCard = { ...insets, bottom: bottomClearance + cardHeight + spacing.lg };
+  const selection = useMapSelection({ places, size, insets, insetsWithCard, mapRef });
   const { camera, selectedPlace, listedPlaces } = selection;
 
   function toMarker(cluster: PlaceCluster): MapMarker {
@@ -115,5 +116,11 @@ export function FavouritesMap({ places, tiles, size }: FavouritesMapProps): Reac
 
 const styles = StyleSheet.create({
   bottom: { position: 'absolute', left: spacing.md, right: spacing.md, pointerEvents: 'box-none' },
-  zoomButtons: { alignSelf: 'flex-end', gap: spacing.sm, marginRight: spacing.sm, marginBottom: spacing.xs },
+  zoomButtons: {
+    alignSelf: 'flex-end',
+    flexDirection: 'row-reverse',
+    gap: spacing.sm,
+    marginRight: spacing.sm,
+    marginBottom: spacing.xs,
+  },
 });

@@ -19,8 +19,8 @@ interface MapSelectionOptions {
   size: Size;
   /** The area that the header and the tab bar leave free. */
   insets: Insets;
-  /** The most that the card can add to the bottom inset. */
-  cardHeight: number;
+  /** The area that stays free when the card is at its tallest. */
+  insetsWithCard: Insets;
   mapRef: RefObject<MapViewHandle | null>;
 }
 
@@ -43,7 +43,7 @@ export function useMapSelection({
   places,
   size,
   insets,
-  cardHeight,
+  insetsWithCard,
   mapRef,
 }: MapSelectionOptions): MapSelection {
   const [camera, setCamera] = useState(() => fitCamera(places, size, insets));
@@ -75,9 +75,8 @@ export function useMapSelection({
   useEffect(() => revealNewPlaces(places), [places]);
 
   function revealAboveCard(coordinate: Coordinate): void {
-    const freeArea = { ...insets, bottom: insets.bottom + cardHeight };
-    if (isInView(coordinate, camera, size, freeArea)) return;
-    mapRef.current?.moveCamera(fitCamera([coordinate], size, freeArea, camera.zoom));
+    if (isInView(coordinate, camera, size, insetsWithCard)) return;
+    mapRef.current?.moveCamera(fitCamera([coordinate], size, insetsWithCard, camera.zoom));
   }
 
   function openCluster(cluster: PlaceCluster): void {
