@@ -5,6 +5,7 @@ import type { Photo } from '@/types/journal';
 const HAS_LISTED_ID = 'id IN (SELECT value FROM json_each(?))';
 
 export async function enqueuePhotoUploads(transaction: SqlExecutor, photos: Photo[]): Promise<void> {
+  if (photos.length === 0) return;
   await transaction.runAsync(
     `INSERT INTO photoUploads (id) SELECT value FROM json_each(?) WHERE true
      ON CONFLICT (id) DO UPDATE SET status = 'queued'`,

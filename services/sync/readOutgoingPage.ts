@@ -1,5 +1,5 @@
 import type { SqlExecutor } from '@/services/database/types';
-import type { SyncRecord } from '@/types/sync';
+import type { RecordType, SyncRecord } from '@/types/sync';
 
 import { convertRowToRecord, SYNCED_TABLES } from './records';
 
@@ -14,11 +14,23 @@ export interface OutgoingPage {
   isFull: boolean;
 }
 
+/** Usually one table has changes, so this saves several calls across the native boundary. */
+async function getDirtyTables(executor: SqlExecutor): Promise<typeof SYNCED_TABLES> {
+  const columns = SYNCED_TABLES.map(
+    ([type, table]) => `EXISTS (SELECT 1 FROM ${table.name} WHERE isDirty = 1) AS "${type}"`,
+  );
+  const [hasDirtyRows] = await executor.getAllAsync<Record<RecordType, number>>(
+    `SELECT ${columns.join()}`,
+    [],
+  );
+  return SYNCED_TABLES.filter(([type]) => hasDirtyRows![type]);
+}
+
 /** Returns the next dirty rows that fit in one request, without those that the server rejected. */
 export async function readOutgoingPage(executor: SqlExecutor): Promise<OutgoingPage> {
   const records: SyncRecord[] = [];
   let maxByteCount = 0;
-  for (const [type, table] of SYNCED_TABLES) {
+  for (const [type, table] of await getDirtyTables(executor)) {
     const rows = await table.select(
       executor,
       `WHERE isDirty = 1 AND (id, changeId) NOT IN (SELECT id, changeId FROM rejectedChanges WHERE type = ?)

@@ -17,16 +17,15 @@ export type PageListener = (hasJournalChanged: boolean) => void;
 
 /** Sends one page and applies the response. Returns whether either side has more. */
 async function exchangePage(context: SyncContext, onPageApplied?: PageListener): Promise<boolean> {
-  const { api, database, clock, random, canUpload } = context;
-  const page = canUpload ? await readOutgoingPage(database) : EMPTY_PAGE;
+  const { api, clock, random, canUpload } = context;
+  const { cursor, page } = await runSyncTransaction(context, async (transaction) => {
+    const page = canUpload ? await readOutgoingPage(transaction) : EMPTY_PAGE;
+    // Before the request: the server may store the records even if its response is lost.
+    await enqueuePhotoUploads(transaction, page.records.flatMap(getRecordPhotos));
+    return { cursor: await getCursor(transaction), page };
+  });
 
-  // Before the request: the server may store the records even if its response is lost.
-  const photos = page.records.flatMap(getRecordPhotos);
-  if (photos.length > 0) {
-    await runSyncTransaction(context, (transaction) => enqueuePhotoUploads(transaction, photos));
-  }
-
-  const response = await api.exchangeChanges(await getCursor(database), page.records);
+  const response = await api.exchangeChanges(cursor, page.records);
   const hasJournalChanged = await runSyncTransaction(context, (transaction) =>
     applyResponse(transaction, { now: clock.now(), createId: random.createId }, response),
   );

@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -33,7 +33,7 @@ export function ConflictSheet({
   const [resolveConflict, { isLoading }] = useResolveConflictMutation();
   const [undoResolution] = useUndoConflictResolutionMutation();
   const [errorMessage, setErrorMessage] = useState<string>();
-  const needsPaywall = useRef(false);
+  const [needsPaywall, setNeedsPaywall] = useState(false);
 
   async function undoChoice(resolution: ConflictResolution): Promise<void> {
     const { error } = await undoResolution(resolution);
@@ -44,7 +44,7 @@ export function ConflictSheet({
     const { data: outcome, error } = await resolveConflict({ conflictId: conflict.id, choice });
     setErrorMessage(error && t(`common:errors.${error.code === 'storageFull' ? 'storageFull' : 'unknown'}`));
     if (error) return;
-    needsPaywall.current = outcome === 'limitReached';
+    setNeedsPaywall(outcome === 'limitReached');
     onClose();
     if (typeof outcome === 'string') return;
     showToast({
@@ -55,8 +55,8 @@ export function ConflictSheet({
   }
 
   function openPendingPaywall(): void {
-    if (needsPaywall.current) openPaywall({ feature: 'unlimitedMemories', date: conflict.version.date });
-    needsPaywall.current = false;
+    if (needsPaywall) openPaywall({ feature: 'unlimitedMemories', date: conflict.version.date });
+    setNeedsPaywall(false);
   }
 
   const getChoiceProps = (choice: ConflictChoice) => ({
