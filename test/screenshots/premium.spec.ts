@@ -1,4 +1,5 @@
 import { captureScreenshots } from '@/test/support/captureScreenshots';
+import { clickButton, getEditorInput, openEditor } from '@/test/support/editorSteps';
 import { expect, openPreview, setSwitches, test } from '@/test/support/preview';
 
 test('the Paywall, from a failed purchase to success', async ({ page }) => {
@@ -52,4 +53,26 @@ test('a lapse', async ({ page }) => {
   await page.getByRole('button', { name: 'Premium is paused' }).click();
   await expect(page.getByText('Pick up where you left off')).toBeVisible();
   await captureScreenshots(page, 'paywall-lapsed');
+});
+
+test('the Paywall for a second memory on one date', async ({ page }) => {
+  await openPreview(page, '/', { journal: 'empty' });
+  for (const title of ['First', 'Second']) {
+    await expect(getEditorInput(page, 'Title')).toBeHidden();
+    await openEditor(page);
+    await getEditorInput(page, 'Title').fill(title);
+    await clickButton(page, 'Save');
+  }
+  await expect(page.getByText('Some days hold more')).toBeVisible();
+  await captureScreenshots(page, 'paywall-free-limit');
+});
+
+test.describe('in German', () => {
+  test.use({ locale: 'de-DE' });
+
+  test('the Paywall', async ({ page }) => {
+    await openPreview(page, '/paywall');
+    await expect(page.getByRole('radio', { name: /^Jährlich/ })).toBeVisible();
+    await captureScreenshots(page, 'paywall-german');
+  });
 });
