@@ -13,7 +13,7 @@ export interface MapMarker extends Coordinate {
   /** Fills `MAP_PIN_SIZE`. Its bottom centre is on the coordinate. */
   content: ReactNode;
   isSelected: boolean;
-  onPress?: () => void;
+  onPress: () => void;
 }
 
 export interface MapViewHandle {

@@ -5,9 +5,9 @@ import { expect, openPreview, setSwitches, test } from '@/test/support/preview';
 
 const getButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
 
-/** Shows the current map in both colour schemes once, so that no capture falls inside an unpacking. */
-async function unpackBothSchemes(page: Page) {
-  const tile = page.getByTestId('map-screen').locator('img[src^="blob:"]').last();
+/** Shows `map` in both colour schemes once, so that no capture falls inside an unpacking. */
+async function unpackBothSchemes(page: Page, map = page.getByTestId('map-screen')) {
+  const tile = map.locator('img[src^="blob:"]').last();
   const lightSource = await tile.getAttribute('src');
   await page.emulateMedia({ colorScheme: 'dark' });
   await expect(tile).not.toHaveAttribute('src', lightSource, { timeout: 60_000 });
@@ -28,8 +28,11 @@ test('the Map, a place and the list of places', async ({ page }) => {
   await openPreview(page, '/map');
   await getButton(page, /and 2 more places/).click();
   await captureScreenshots(page, 'map-zoomed');
+});
 
+test('the mini map', async ({ page }) => {
   await openPreview(page, '/memory/sample-ferry');
+  await unpackBothSchemes(page, page.getByRole('img', { name: 'Map of Hydra, Greece' }));
   await page.getByRole('img', { name: 'Map of Hydra, Greece' }).scrollIntoViewIfNeeded();
   await captureScreenshots(page, 'map-mini');
 });

@@ -18,14 +18,13 @@ const MAP_HEIGHT = 148;
 /** Puts the pin below the name. */
 const PIN_INSETS = { top: 74, bottom: 0, horizontal: 0 };
 
-/** Until the tiles are unpacked, and if they cannot be, it shows the name on plain sea. */
+/** Until the tiles are unpacked, and if they cannot be, it shows the name and the pin on a plain ground. */
 export function PlaceMiniMap({ place }: { place: Place }): ReactNode {
   const { t } = useTranslation('places');
   const styles = useStyles();
   const { tiles } = useMapTiles();
   const [size, measureLayout] = useLayoutSize();
   const label = getPlaceLabel(place);
-  const pin = <MapPin isSelected icon={place.favourite ? 'heart-filled' : undefined} />;
 
   return (
     <View accessible role="img" aria-label={t('miniMap', { place: label })} style={styles.card}>
@@ -37,12 +36,13 @@ export function PlaceMiniMap({ place }: { place: Place }): ReactNode {
             tiles={tiles}
             size={size}
             initialCamera={fitCamera([place], size, PIN_INSETS)}
-            markers={[
-              { key: place.id, lat: place.lat, lng: place.lng, label, content: pin, isSelected: true },
-            ]}
+            markers={[]}
           />
         )}
         <Grain />
+        <View style={styles.pin}>
+          <MapPin isSelected icon={place.favourite ? 'heart-filled' : undefined} />
+        </View>
       </View>
       <View style={styles.label}>
         <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.4}>
@@ -63,6 +63,7 @@ const useStyles = createThemedStyles(({ colors, colorScheme, radii, shadows, spa
     boxShadow: shadows.card,
   },
   map: { position: 'absolute', inset: 0, overflow: 'hidden', borderRadius: radii.card },
+  pin: { position: 'absolute', alignSelf: 'center', bottom: (MAP_HEIGHT - PIN_INSETS.top) / 2 },
   label: {
     maxWidth: '100%',
     paddingVertical: 6,

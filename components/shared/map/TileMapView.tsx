@@ -120,13 +120,9 @@ function TileMarker({ marker, camera }: { marker: MapMarker; camera: SharedValue
   });
   return (
     <Animated.View style={[styles.marker, positionStyle]}>
-      {marker.onPress ? (
-        <TactilePressable aria-label={marker.label} onPress={marker.onPress} style={MAP_PIN_SIZE}>
-          {marker.content}
-        </TactilePressable>
-      ) : (
-        marker.content
-      )}
+      <TactilePressable aria-label={marker.label} onPress={marker.onPress} style={MAP_PIN_SIZE}>
+        {marker.content}
+      </TactilePressable>
     </Animated.View>
   );
 }
