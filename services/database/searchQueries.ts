@@ -1,0 +1,87 @@
+import type { LocalDate } from '@/types/dates';
+import type { SearchCriteria, SearchCursor, SearchPage, SearchResult } from '@/types/search';
+import { buildDate } from '@/utils/dates';
+import type { DialDateCount } from '@/utils/dial/marks';
+import { buildSnippet } from '@/utils/search/matching';
+
+import { selectMemorySummaries } from './memoryQueries';
+import { updateSearchIndex } from './searchIndex';
+import type { Database, SqlExecutor, SqlValue } from './types';
+
+export const SEARCH_PAGE_SIZE = 30;
+
+const GLOB_METACHARACTERS = /[*?[]/g;
+
+function buildWhereClause(
+  { terms, categoryId, year, hasPhoto, hasSong, hasPlace }: SearchCriteria,
+  cursor: SearchCursor | null,
+): { sql: string; parameters: SqlValue[] } {
+  const conditions = ['TRUE'];
+  const parameters: SqlValue[] = [];
+  function addCondition(condition: string, ...values: SqlValue[]): void {
+    conditions.push(condition);
+    parameters.push(...values);
+  }
+
+  if (cursor) addCondition('(date, memoryId) < (?, ?)', cursor.date, cursor.memoryId);
+  if (year !== null) addCondition('date BETWEEN ? AND ?', buildDate(year, '01-01'), buildDate(year, '12-31'));
+  if (categoryId !== null) addCondition('categoryId = ?', categoryId);
+  if (hasPhoto) addCondition('hasPhoto');
+  if (hasSong) addCondition('hasSong');
+  if (hasPlace) addCondition('hasPlace');
+  for (const term of terms) addCondition('text GLOB ?', `*${term.replace(GLOB_METACHARACTERS, '[$&]')}*`);
+  return { sql: `WHERE ${conditions.join(' AND ')}`, parameters };
+}
+
+async function getResults(
+  executor: SqlExecutor,
+  memoryIds: string[],
+  terms: string[],
+): Promise<SearchResult[]> {
+  const clause = 'WHERE id IN (SELECT value FROM json_each(?))';
+  const parameters = [JSON.stringify(memoryIds)];
+  const memories = await selectMemorySummaries(executor, `${clause} ORDER BY date DESC, id DESC`, parameters);
+  const noteRows = await executor.getAllAsync<{ id: string; note: string }>(
+    `SELECT id, note FROM memories ${clause}`,
+    parameters,
+  );
+  const notesById = new Map(noteRows.map(({ id, note }) => [id, note]));
+  return memories.map((memory) => ({ memory, snippet: buildSnippet(notesById.get(memory.id) ?? '', terms) }));
+}
+
+/** Returns the page of live memories after `cursor` that match `criteria`, newest first. */
+export async function searchMemories(
+  database: Database,
+  criteria: SearchCriteria,
+  cursor: SearchCursor | null = null,
+): Promise<SearchPage> {
+  await updateSearchIndex(database);
+  const { sql, parameters } = buildWhereClause(criteria, cursor);
+  const matches = await database.getAllAsync<SearchCursor>(
+    `SELECT date, memoryId FROM searchEntries ${sql} ORDER BY date DESC, memoryId DESC LIMIT ${SEARCH_PAGE_SIZE + 1}`,
+    parameters,
+  );
+  const memoryIds = matches.slice(0, SEARCH_PAGE_SIZE).map((match) => match.memoryId);
+  return {
+    criteria,
+    results: await getResults(database, memoryIds, criteria.terms),
+    nextCursor: matches.length > SEARCH_PAGE_SIZE ? matches[SEARCH_PAGE_SIZE - 1]! : null,
+  };
+}
+
+/** Returns one count for each date with a memory that matches `criteria`, in date order. */
+export async function getSearchDateCounts(
+  database: Database,
+  criteria: SearchCriteria,
+): Promise<DialDateCount[]> {
+  await updateSearchIndex(database);
+  const { sql, parameters } = buildWhereClause(criteria, null);
+  const [row] = await database.getAllAsync<{ counts: string }>(
+    `SELECT json_group_array(json_array(date, personalCount, eventCount)) AS counts
+     FROM (SELECT date, sum(kind = 'personal') AS personalCount, sum(kind = 'event') AS eventCount
+           FROM searchEntries ${sql} GROUP BY date ORDER BY date)`,
+    parameters,
+  );
+  const counts: [LocalDate, number, number][] = JSON.parse(row!.counts);
+  return counts.map(([date, personalCount, eventCount]) => ({ date, personalCount, eventCount }));
+}

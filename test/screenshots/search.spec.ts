@@ -1,0 +1,32 @@
+import { captureScreenshots } from '@/test/support/captureScreenshots';
+import { expect, openPreview, setSwitches, test } from '@/test/support/preview';
+
+test('Search', async ({ page }) => {
+  await openPreview(page, '/search');
+  const searchField = page.getByRole('searchbox');
+  await captureScreenshots(page, 'search-start');
+
+  await setSwitches(page, { storage: 'failing' });
+  await searchField.fill('snow');
+  await expect(page.getByText('The search didn’t finish')).toBeVisible();
+  await captureScreenshots(page, 'search-error');
+
+  await setSwitches(page, { storage: 'slow' });
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await captureScreenshots(page, 'search-loading');
+
+  await setSwitches(page, { storage: 'available' });
+  await expect(page.getByTestId('search-match').first()).toBeVisible();
+  await captureScreenshots(page, 'search-results');
+
+  await searchField.fill('hydra');
+  await page.getByRole('checkbox', { name: 'Photo' }).click();
+  await expect(page.getByText('The last ferry to Hydra').last()).toBeVisible();
+  await captureScreenshots(page, 'search-filtered');
+
+  await page.getByRole('checkbox', { name: 'Category' }).click();
+  await captureScreenshots(page, 'search-category');
+  await page.getByRole('radio', { name: 'Science' }).click();
+  await expect(page.getByText('No memories match')).toBeVisible();
+  await captureScreenshots(page, 'search-no-results');
+});
