@@ -1,6 +1,6 @@
-// OWNER: trust
 import type { ScreenPrivacy } from '@/services/screenPrivacy/types';
 
+/** A browser has no app switcher. */
 export function createScreenPrivacyStandIn(): ScreenPrivacy {
-  return {};
+  return { setHiddenInAppSwitcher: async () => {} };
 }

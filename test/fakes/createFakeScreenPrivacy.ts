@@ -1,6 +1,3 @@
-// OWNER: trust
-import type { ScreenPrivacy } from '@/services/screenPrivacy/types';
-
-export function createFakeScreenPrivacy(): ScreenPrivacy {
-  return {};
+export function createFakeScreenPrivacy() {
+  return { setHiddenInAppSwitcher: jest.fn(async (_isHidden: boolean) => {}) };
 }

@@ -1,7 +1,56 @@
-// OWNER: trust
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
+import { BackHandler, Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
 
-/** Covers `children` while the app is locked, and provides `ContentHiddenContext`. */
+import { ContentHiddenContext } from '@/hooks/useIsContentHidden';
+import { useAppSelector } from '@/store/hooks';
+import { selectIsContentHidden, selectIsCovered } from '@/store/slices/appLock/appLockSlice';
+
+import { LockCover, LockScreen } from './LockScreen';
+
+/**
+ * Covers `children` while the app is locked or interrupted, and provides `ContentHiddenContext`. After the first
+ * unlock they stay mounted, so a half-written memory survives the lock.
+ */
 export function AppLockGate({ children }: { children: ReactNode }): ReactNode {
-  return children;
+  const isLocked = useAppSelector((state) => state.appLock.isLocked);
+  const isCovered = useAppSelector(selectIsCovered);
+  const isContentHidden = useAppSelector(selectIsContentHidden);
+  const [hasBeenUnlocked, setHasBeenUnlocked] = useState(!isLocked);
+  if (!isLocked && !hasBeenUnlocked) setHasBeenUnlocked(true);
+
+  useEffect(() => {
+    if (isLocked) Keyboard.dismiss();
+  }, [isLocked]);
+
+  return (
+    <ContentHiddenContext value={isContentHidden}>
+      <View collapsable={false} aria-hidden={isCovered} style={[styles.fill, isCovered && styles.covered]}>
+        {hasBeenUnlocked && children}
+      </View>
+      {isCovered && (
+        <View style={StyleSheet.absoluteFill}>{isLocked ? <ModalLockScreen /> : <LockCover />}</View>
+      )}
+    </ContentHiddenContext>
+  );
 }
+
+/**
+ * On Android only a separate window keeps a hardware keyboard and Back from the covered views. iOS skips views that
+ * are hidden from accessibility, and cannot present a modal while a sheet is closing.
+ */
+function ModalLockScreen(): ReactNode {
+  if (Platform.OS === 'ios') return <LockScreen />;
+  return (
+    <>
+      <LockCover />
+      <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={BackHandler.exitApp}>
+        <LockScreen />
+      </Modal>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  covered: { opacity: 0, pointerEvents: 'none' },
+});
