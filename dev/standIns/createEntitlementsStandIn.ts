@@ -6,8 +6,10 @@ import { createClockStandIn } from './createClockStandIn';
 import { buildSampleEntitlement, SAMPLE_OFFERS } from './sampleProducts';
 import { simulateDelay } from './simulateDelay';
 
+const SLOW_STORE_MS = 12_000;
+
 async function simulateTransaction(): Promise<void> {
-  if (getSwitch('purchase') === 'slow') await simulateDelay();
+  if (getSwitch('purchase') === 'slow') await simulateDelay(SLOW_STORE_MS);
   if (getSwitch('purchase') === 'fail' || getSwitch('offline') === 'true') {
     throw new Error('The store refused the transaction');
   }
@@ -20,7 +22,7 @@ export function createEntitlementsStandIn(): Entitlements {
 
   return {
     async getOffers() {
-      if (getSwitch('offers') === 'slow') await simulateDelay();
+      if (getSwitch('offers') === 'slow') await simulateDelay(SLOW_STORE_MS);
       if (getSwitch('offers') === 'failed' || getSwitch('offline') === 'true') {
         throw new Error('The store is unreachable');
       }

@@ -6,6 +6,8 @@ import { Medallion } from '@/components/ui/Medallion';
 import { Text } from '@/components/ui/Text';
 import { createThemedStyles } from '@/hooks/useTheme';
 
+import { useIsShortScreen } from './useIsShortScreen';
+
 interface EnamelNoticeProps {
   icon: IconName;
   message: string;
@@ -15,23 +17,29 @@ interface EnamelNoticeProps {
 
 export function EnamelNotice({ icon, title, message }: EnamelNoticeProps): ReactNode {
   const styles = useStyles();
+  const isShortScreen = useIsShortScreen();
   if (title === undefined) {
     return (
       <View accessible role="alert" aria-live="polite" style={[styles.notice, styles.inline]}>
         <Icon name={icon} size={18} tone="highlight" />
-        <Text variant="caption" tone="inverse" style={styles.inlineMessage}>
+        <Text variant="subtitle" tone="inverse" style={styles.inlineMessage}>
           {message}
         </Text>
       </View>
     );
   }
   return (
-    <View accessible role="alert" aria-live="polite" style={[styles.notice, styles.panel]}>
-      <Medallion icon={icon} />
+    <View
+      accessible
+      role="alert"
+      aria-live="polite"
+      style={[styles.notice, styles.panel, isShortScreen && styles.compactPanel]}
+    >
+      {!isShortScreen && <Medallion icon={icon} />}
       <Text variant="cardTitle" tone="inverse" align="center">
         {title}
       </Text>
-      <Text variant="subtitle" tone="inverseSecondary" align="center">
+      <Text variant={isShortScreen ? 'caption' : 'subtitle'} tone="inverseSecondary" align="center">
         {message}
       </Text>
     </View>
@@ -45,7 +53,8 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     borderWidth: 1,
     backgroundColor: colors.enamelInset,
   },
-  inline: { flexDirection: 'row', gap: spacing.sm, padding: 10, borderColor: colors.brass },
+  inline: { flexDirection: 'row', gap: spacing.iconGap, padding: spacing.card, borderColor: colors.brass },
+  compactPanel: { gap: spacing.xs, padding: spacing.md },
   inlineMessage: { flex: 1 },
   panel: { gap: spacing.sm, padding: spacing.screen, borderColor: colors.enamelBorder },
 }));

@@ -82,7 +82,6 @@ export function OfferPage({ feature, date, flow, onClose }: OfferPageProps): Rea
 
   const footer = (
     <>
-      {flow.problem && <EnamelNotice icon="alert-circle" message={t(`problems.${flow.problem}`)} />}
       {renderMainAction()}
       {!isUnavailable && (
         <Button
@@ -104,7 +103,11 @@ export function OfferPage({ feature, date, flow, onClose }: OfferPageProps): Rea
       footer={footer}
       onClose={onClose}
     >
-      <FeatureList highlightedFeature={feature} />
+      {flow.problem ? (
+        <EnamelNotice icon="alert-circle" message={t(`problems.${flow.problem}`)} />
+      ) : (
+        <FeatureList highlightedFeature={feature} />
+      )}
       {renderOffers()}
     </PaywallLayout>
   );

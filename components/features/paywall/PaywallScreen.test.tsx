@@ -147,7 +147,7 @@ test.each([
   ['weekly', { willRenew: false }, /^Ends June 2\d, 2027$/],
   ['weekly', { expiresAt: Date.parse('2027-06-10T12:00:00Z') }, /^Go online by June 1\d, 2027/],
   ['lifetime', {}, 'Yours for good'],
-  ['lapsed', {}, 'Your plan ended. Nothing was deleted.'],
+  ['lapsed', {}, 'Plan ended · nothing was deleted'],
 ])('Settings describes the account %s %j', async (account, fields, expectedText) => {
   await renderWithAccount('settings', account, fields);
 
