@@ -1,7 +1,9 @@
 import { useEffect, useState } from 'react';
 
+import { trackSystemUi } from '@/services/lifecycle/trackSystemUi';
 import type { Services } from '@/services/types';
 import { createStore, type AppStore } from '@/store/createStore';
+import { deferIncomingContent } from '@/store/slices/appLock/deferIncomingContent';
 
 type Startup =
   | { status: 'loading' }
@@ -10,8 +12,9 @@ type Startup =
 
 async function runStartup(loadServices: () => Promise<Services>): Promise<Startup> {
   try {
-    const services = await loadServices();
-    return { status: 'ready', services, store: await createStore(services) };
+    const services = trackSystemUi(await loadServices());
+    const store = await createStore(services);
+    return { status: 'ready', services: deferIncomingContent(services, store), store };
   } catch (error) {
     return { status: 'failed', error };
   }

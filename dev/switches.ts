@@ -17,7 +17,7 @@ export const SWITCH_OPTIONS = {
   camera: ['granted', 'denied'],
   notifications: ['granted', 'denied'],
   calendar: ['granted', 'slow', 'denied', 'cloudOnly'],
-  authentication: ['succeed', 'cancel', 'unavailable'],
+  authentication: ['succeed', 'cancel', 'fail', 'unavailable'],
   share: ['none', 'text', 'link', 'song', 'images', 'tooManyImages', 'tooLong', 'unsupported'],
   storage: ['available', 'slow', 'full', 'failing', 'unopenable'],
 } as const;

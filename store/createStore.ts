@@ -9,6 +9,7 @@ import { registerEntitlementListeners } from './listeners/entitlementListeners';
 import { registerJournalListeners } from './listeners/journalListeners';
 import { registerLifecycleListeners } from './listeners/lifecycleListeners';
 import { registerReminderListeners } from './listeners/reminderListeners';
+import { registerSearchListeners } from './listeners/searchListeners';
 import { registerSyncListeners } from './listeners/syncListeners';
 import { registerTransferListeners } from './listeners/transferListeners';
 import { registerWidgetListeners } from './listeners/widgetListeners';
@@ -33,6 +34,7 @@ const LISTENER_REGISTRATIONS = [
   registerWorldEventListeners,
   registerSyncListeners,
   registerTransferListeners,
+  registerSearchListeners,
 ];
 
 /** Returns a store with today's date, the settings and the entitlement loaded. `applicationStarted` starts its work. */

@@ -1,3 +1,4 @@
+import { truncateWriteAheadLog } from '@/services/database/eraseDatabase';
 import type { JournalWriteContext } from '@/services/database/memoryCommands';
 import { getReferencedPhotoIds, purgeMemories } from '@/services/database/memoryPurge';
 import { memoryTable } from '@/services/database/tables';
@@ -41,5 +42,6 @@ export function purgeDeletedMemories(memoryIds: string[]): AppThunk<Promise<void
     const referencedIds = await getReferencedPhotoIds(database);
     const photoIds = memories.flatMap((memory) => memory.photos.map((photo) => photo.id));
     await photos.deletePhotos(photoIds.filter((photoId) => !referencedIds.has(photoId)));
+    await truncateWriteAheadLog(database);
   };
 }

@@ -2,6 +2,6 @@
 export type LifecycleState = 'active' | 'inactive' | 'background';
 
 export interface Lifecycle {
-  /** Returns the function that unsubscribes. */
-  subscribe(listener: (state: LifecycleState) => void): () => void;
+  /** `trackSystemUi` supplies `isCausedBySystemUi`. Returns the function that unsubscribes. */
+  subscribe(listener: (state: LifecycleState, isCausedBySystemUi?: boolean) => void): () => void;
 }

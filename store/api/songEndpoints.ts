@@ -1,3 +1,4 @@
+import { JOURNAL_CACHE_DIRECTORIES } from '@/constants/cacheDirectories';
 import { getPlaylist, getSongMemories } from '@/services/database/songQueries';
 import { songTable } from '@/services/database/tables';
 import { writeEntity } from '@/services/database/writeEntity';
@@ -48,7 +49,7 @@ const songApi = journalApi.injectEndpoints({
     }),
     sharePlaylist: build.mutation<void, PlaylistEntry[]>({
       queryFn: createQueryFn(async (entries, { services: { cache, shareSheet } }) => {
-        const path = `playlist/${PLAYLIST_FILE_NAME}`;
+        const path = `${JOURNAL_CACHE_DIRECTORIES.playlist}/${PLAYLIST_FILE_NAME}`;
         await cache.writeBytes(path, new TextEncoder().encode(formatPlaylistCsv(entries)));
         await shareSheet.shareFile({
           uri: cache.getUri(path),

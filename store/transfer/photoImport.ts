@@ -1,10 +1,11 @@
+import { JOURNAL_CACHE_DIRECTORIES } from '@/constants/cacheDirectories';
 import { MAX_IMPORT_PHOTO_BYTES } from '@/constants/transfer';
 import type { Services } from '@/services/types';
 import type { Photo } from '@/types/journal';
 import { toOperationError } from '@/utils/errors';
 import type { ArchiveFile } from '@/utils/transfer/archive/zipReader';
 
-const STAGING_DIRECTORY = 'import';
+const STAGING_DIRECTORY = JOURNAL_CACHE_DIRECTORIES.importStaging;
 
 /** Returns null if the photo is unreadable. A full disk is no fault of the photo, so it throws. */
 async function storeIfReadable<Result>(

@@ -9,6 +9,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
+import { JOURNAL_CACHE_DIRECTORIES } from '@/constants/cacheDirectories';
 import { spacing } from '@/constants/theme';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useServices } from '@/hooks/useServices';
@@ -20,7 +21,7 @@ import { formatMemoryText } from '@/utils/memoryText';
 import { Postcard, POSTCARD_ASPECT_RATIO } from './Postcard';
 
 const FORMATS = ['postcard', 'text'] as const;
-const POSTCARD_DIRECTORY = 'postcards';
+const POSTCARD_DIRECTORY = JOURNAL_CACHE_DIRECTORIES.postcards;
 const POSTCARD_WIDTH = { min: 288, max: 350 };
 /** The height of the sheet around the preview. */
 const SHEET_CHROME_HEIGHT = 300;

@@ -7,6 +7,15 @@ const SYNC_COLUMNS = `
   ancestorIds TEXT NOT NULL DEFAULT '[]',
   isDirty INTEGER NOT NULL DEFAULT 1`;
 
+/** Seeded rows keep updatedAt = 0, so a fresh install does not overwrite the account's choices. */
+export const SEED_CATEGORIES = `
+INSERT INTO categories (id, name, colour, builtIn, enabled) VALUES
+  ('${BUILT_IN_CATEGORY_IDS.science}', 'Science', '#2F6F8F', 1, 1),
+  ('${BUILT_IN_CATEGORY_IDS.art}', 'Art', '#A8501C', 1, 1),
+  ('${BUILT_IN_CATEGORY_IDS.music}', 'Music', '#7B4B8A', 1, 1),
+  ('${BUILT_IN_CATEGORY_IDS.sports}', 'Sports', '#3F7345', 1, 1),
+  ('${BUILT_IN_CATEGORY_IDS.history}', 'History', '#6A5B49', 1, 1);`;
+
 /** There are no foreign keys: synced records can arrive in any order. */
 export const JOURNAL_MIGRATION = `
 CREATE TABLE memories (
@@ -45,13 +54,7 @@ CREATE TABLE categories (
   enabled INTEGER NOT NULL,
   ${SYNC_COLUMNS}
 );
--- Seeded rows keep updatedAt = 0, so a fresh install does not overwrite the account's choices.
-INSERT INTO categories (id, name, colour, builtIn, enabled) VALUES
-  ('${BUILT_IN_CATEGORY_IDS.science}', 'Science', '#2F6F8F', 1, 1),
-  ('${BUILT_IN_CATEGORY_IDS.art}', 'Art', '#A8501C', 1, 1),
-  ('${BUILT_IN_CATEGORY_IDS.music}', 'Music', '#7B4B8A', 1, 1),
-  ('${BUILT_IN_CATEGORY_IDS.sports}', 'Sports', '#3F7345', 1, 1),
-  ('${BUILT_IN_CATEGORY_IDS.history}', 'History', '#6A5B49', 1, 1);
+${SEED_CATEGORIES}
 
 CREATE TABLE songs (
   id TEXT PRIMARY KEY NOT NULL,

@@ -4,7 +4,7 @@ import type { AppThunk } from '../../types';
 import { settingsChanged } from '../settings/settingsSlice';
 import { calendarSyncFailed, calendarSyncReset } from './calendarSyncSlice';
 
-const ACCEPTED_ACCOUNT_KEY = 'acceptedCalendarAccount';
+export const ACCEPTED_ACCOUNT_KEY = 'acceptedCalendarAccount';
 
 type EnableOutcome =
   { status: 'enabled' | 'permissionDenied' | 'failed' } | { status: 'needsConsent'; accountName: string };
