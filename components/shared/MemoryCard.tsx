@@ -26,8 +26,7 @@ export function MemoryCard({ memory, onPress, style }: MemoryCardProps): ReactNo
   const { photos, song, category, place } = memory;
   const isEvent = memory.kind === 'event';
   const excerpt = memory.excerpt.trim().replace(/\n\s*\n/g, '\n');
-  // The note of an added world event repeats its title.
-  const hasExcerpt = excerpt !== '' && !(isEvent && memory.title !== '');
+  const hasExcerpt = excerpt !== '';
   const hasTitle = memory.title !== '' || (!hasExcerpt && photos.length === 0);
   const headerSong = photos.length === 0 && hasTitle ? song : null;
   const footerSong = headerSong ? null : song;

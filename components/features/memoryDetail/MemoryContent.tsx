@@ -7,6 +7,7 @@ import { CategoryLabel } from '@/components/shared/CategoryLabel';
 import { NoteText } from '@/components/shared/NoteText';
 import { SongRow } from '@/components/shared/SongRow';
 import { useMemoryMuting } from '@/components/shared/useMemoryMuting';
+import { EventSourceRow } from '@/components/shared/worldEvents/EventSourceRow';
 import { YearsAgoBadge } from '@/components/shared/YearsAgoBadge';
 import { IconLabel } from '@/components/ui/IconLabel';
 import { SectionGroup } from '@/components/ui/SectionGroup';
@@ -56,6 +57,7 @@ export function MemoryContent({ memory }: { memory: MemoryDetails }): ReactNode 
       {place && <PlaceMiniMap place={place} />}
       <View style={styles.spacer} />
       <SectionGroup>
+        {memory.sourceEventId !== null && <EventSourceRow eventId={memory.sourceEventId} />}
         <SectionRow
           icon="layers"
           title={t('detail.openDay', { monthDay: formatMonthDay(monthDay) })}

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { MemoryPhoto } from '@/components/shared/MemoryPhoto';
+import { IconLabel } from '@/components/ui/IconLabel';
 import { PhotoFrame } from '@/components/ui/PhotoFrame';
 import { Text } from '@/components/ui/Text';
 import { Vinyl } from '@/components/ui/Vinyl';
@@ -31,10 +33,12 @@ export function MemoryPreview({
   printSize,
   titleVariant,
 }: MemoryPreviewProps): ReactNode {
+  const { t } = useTranslation('memory');
   const getMemoryTitle = useMemoryTitle();
   const [photo] = memory.photos;
-  // An untitled memory takes its title from its note, and an added world event repeats its title there.
-  const hasOwnNote = memory.title !== '' && memory.kind === 'personal';
+  // An untitled memory takes its title from its note.
+  const hasOwnNote = memory.title !== '';
+  const isEvent = memory.kind === 'event';
   const bodyText = body ?? (hasOwnNote ? memory.excerpt.trim().replace(/\s+/g, ' ') : '');
   // The leap-day tag can wrap to a line of its own.
   const lineCount = Math.max(bodyLineCount - (getMonthDay(memory.date) === LEAP_DAY ? 1 : 0), 0);
@@ -48,8 +52,16 @@ export function MemoryPreview({
       )}
       {!photo && memory.song && <Vinyl size={printSize * 0.85} />}
       <View style={styles.texts}>
-        {heading && <View style={styles.heading}>{heading}</View>}
-        <Text variant={titleVariant} numberOfLines={hasBody ? 1 : Math.min(lineCount + 1, 2)}>
+        {heading && (
+          <View style={styles.heading}>
+            {heading}
+            {isEvent && <IconLabel icon="globe" label={t('worldEvent')} />}
+          </View>
+        )}
+        <Text
+          variant={isEvent ? 'cardNote' : titleVariant}
+          numberOfLines={hasBody ? 1 : Math.min(lineCount + 1, isEvent ? 3 : 2)}
+        >
           {getMemoryTitle(memory)}
         </Text>
         {hasBody && (

@@ -41,9 +41,7 @@ export function MemoryLetter({ memory, width, height, allowFontScaling }: Memory
   const tintOpacity = TINT_OPACITIES[useTheme().colorScheme];
   const { song } = memory;
   const note = memory.excerpt.trim().replace(/\n\s*\n/g, '\n');
-  // The note of an added world event repeats its title.
-  const titleAboveNote = memory.kind === 'event' ? '' : memory.title;
-  const title = note === '' ? getMemoryTitle(memory) : titleAboveNote;
+  const title = note === '' ? getMemoryTitle(memory) : memory.title;
   const layout = getLetterLayout(title, note, {
     width: width - MARGIN_WIDTH,
     height: height - MARGIN_HEIGHT - (song ? VINYL_SIZE : 0),
