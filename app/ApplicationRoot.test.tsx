@@ -27,6 +27,18 @@ test('opens the journal when a retry succeeds', async () => {
   expect(await screen.findByRole('tab', { name: 'Wheel' })).toBeSelected();
 });
 
+test('keeps its services when the root is mounted again', async () => {
+  const loadServices = jest.fn(() => prepareServices());
+  await renderApplicationRoot(loadServices);
+  await screen.findByRole('tab', { name: 'Wheel' });
+  await screen.unmount();
+
+  await renderApplicationRoot(loadServices);
+  await screen.findByRole('tab', { name: 'Wheel' });
+
+  expect(loadServices).toHaveBeenCalledTimes(1);
+});
+
 test('opens Settings from its link', async () => {
   await renderApplication({ path: 'settings' });
 

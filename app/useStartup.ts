@@ -10,9 +10,24 @@ type Startup =
   | { status: 'failed'; error: unknown }
   | { status: 'ready'; services: Services; store: AppStore };
 
-async function runStartup(loadServices: () => Promise<Services>): Promise<Startup> {
+type LoadServices = () => Promise<Services>;
+
+const servicesByLoader = new WeakMap<LoadServices, Promise<Services>>();
+
+/**
+ * Android can recreate the activity, which mounts the root again in the same runtime. A second set of services would
+ * share the first one's SQLite connection, which closes when the first is garbage-collected.
+ */
+function loadServicesOnce(loadServices: LoadServices): Promise<Services> {
+  const services = servicesByLoader.get(loadServices) ?? loadServices();
+  servicesByLoader.set(loadServices, services);
+  services.catch(() => servicesByLoader.delete(loadServices));
+  return services;
+}
+
+async function runStartup(loadServices: LoadServices): Promise<Startup> {
   try {
-    const services = trackSystemUi(await loadServices());
+    const services = trackSystemUi(await loadServicesOnce(loadServices));
     const store = await createStore(services);
     return { status: 'ready', services: deferIncomingContent(services, store), store };
   } catch (error) {
@@ -21,7 +36,7 @@ async function runStartup(loadServices: () => Promise<Services>): Promise<Startu
 }
 
 /** Loads the services and the store. A failure is reported, and stored data is never reset. */
-export function useStartup(loadServices: () => Promise<Services>): {
+export function useStartup(loadServices: LoadServices): {
   startup: Startup;
   retryStartup: () => void;
 } {
