@@ -10,15 +10,27 @@ import type { IncomingShare, SharedContent } from './types';
 /** The iOS share extension opens the app with `volvelle://dataUrl=<key>#<type>`. */
 const SHARE_URL_MARKER = '://dataUrl=';
 
+/**
+ * On Android the library's `path` is unreliable: files with one name overwrite each other, the name is not
+ * URL-encoded, and a document is not copied out of shared storage. The sender's content URI has none of these faults.
+ */
+function getContentUris(nativeValue: unknown): string[] {
+  if (Platform.OS !== 'android') return [];
+  const { files = [] } = nativeValue as { files?: { contentUri?: string }[] };
+  return files.flatMap(({ contentUri }) => contentUri ?? []);
+}
+
 function parseShare(nativeValue: string): IncomingShare {
-  const { text, meta, files } = parseShareIntent(nativeValue, {});
-  const imageFiles = (files ?? []).filter((file) => file.mimeType.startsWith('image/'));
-  const otherFiles = (files ?? []).filter((file) => !imageFiles.includes(file));
+  const share = parseShareIntent(nativeValue, {});
+  const contentUris = getContentUris(nativeValue);
+  const files = (share.files ?? []).map((file, index) => ({ ...file, uri: contentUris[index] ?? file.path }));
+  const imageFiles = files.filter((file) => file.mimeType.startsWith('image/'));
+  const otherFiles = files.filter((file) => !imageFiles.includes(file));
   for (const { path } of otherFiles) deleteTemporaryCopy(path);
   return {
-    title: meta?.title ?? '',
-    text: text ?? '',
-    images: imageFiles.map(({ path }) => ({ uri: path, release: () => deleteTemporaryCopy(path) })),
+    title: share.meta?.title ?? '',
+    text: share.text ?? '',
+    images: imageFiles.map(({ uri, path }) => ({ uri, release: () => deleteTemporaryCopy(path) })),
     unsupportedFileCount: otherFiles.length,
   };
 }
