@@ -1,10 +1,15 @@
 import type { ExpoConfig } from 'expo/config';
 
 import dePrompts from './locales/de/permissionPrompts.json';
+import deWidgetPicker from './locales/de/widgetPicker.json';
 import enPrompts from './locales/en/permissionPrompts.json';
+import enWidgetPicker from './locales/en/widgetPicker.json';
 import esPrompts from './locales/es/permissionPrompts.json';
+import esWidgetPicker from './locales/es/widgetPicker.json';
 import frPrompts from './locales/fr/permissionPrompts.json';
+import frWidgetPicker from './locales/fr/widgetPicker.json';
 import { version } from './package.json';
+import blockedPermissions from './plugins/blockedPermissions.json';
 import widgetNames from './services/widgets/widgetNames.json';
 
 const APPLICATION_ID = 'app.volvelle.journal';
@@ -13,18 +18,18 @@ const APPLICATION_ID = 'app.volvelle.journal';
 const googleMapsKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
 
 const locales = {
-  en: { ios: enPrompts },
-  es: { ios: esPrompts },
-  fr: { ios: frPrompts },
-  de: { ios: dePrompts },
+  en: { ios: enPrompts, android: { widget_description: enWidgetPicker.description } },
+  es: { ios: esPrompts, android: { widget_description: esWidgetPicker.description } },
+  fr: { ios: frPrompts, android: { widget_description: frWidgetPicker.description } },
+  de: { ios: dePrompts, android: { widget_description: deWidgetPicker.description } },
 };
 
-const WIDGET_DESCRIPTION = 'Today’s anniversary, or a surprise from your journal.';
+const widgetPickerTexts = { en: enWidgetPicker, es: esWidgetPicker, fr: frWidgetPicker, de: deWidgetPicker };
 
 const iosWidget = {
   name: widgetNames.ios,
-  displayName: 'Memory',
-  description: WIDGET_DESCRIPTION,
+  displayName: enWidgetPicker.name,
+  description: enWidgetPicker.description,
   supportedFamilies: ['systemSmall', 'systemMedium'],
   contentMarginsDisabled: true,
 };
@@ -36,7 +41,7 @@ const androidWidgets = [
   ...width,
   name: widgetNames.android[size],
   label: 'Volvelle',
-  description: WIDGET_DESCRIPTION,
+  description: '@string/widget_description',
   previewImage: `./assets/widgets/${size}.png`,
   minHeight: '110dp',
   targetCellHeight: 2,
@@ -70,11 +75,15 @@ const config: ExpoConfig = {
     package: APPLICATION_ID,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#183934' },
     // Libraries and the template declare these for features that the app does not use.
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW', 'android.permission.READ_MEDIA_IMAGES'],
+    blockedPermissions: Object.values(blockedPermissions).flat(),
   },
   extra: { hasGoogleMapsKey: Boolean(googleMapsKey) },
   plugins: [
+    // A plugin's changes apply after those of the plugins below it, and these two amend the libraries' output.
+    './plugins/withoutUnusedCapabilities',
+    ['./plugins/withExtensionTexts', widgetPickerTexts],
     './plugins/withAndroidBackupRules',
+    './plugins/withPrivateWidgetImages',
     [
       'expo-splash-screen',
       {
@@ -118,7 +127,14 @@ const config: ExpoConfig = {
     ['react-native-maps', { androidGoogleMapsApiKey: googleMapsKey }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: '#A8341C' }],
     ['react-native-android-widget', { widgets: androidWidgets, fonts: androidWidgetFonts }],
-    ['expo-widgets', { widgets: [iosWidget] }],
+    [
+      'expo-widgets',
+      {
+        bundleIdentifier: `${APPLICATION_ID}.widgets`,
+        groupIdentifier: `group.${APPLICATION_ID}`,
+        widgets: [iosWidget],
+      },
+    ],
     // Follows expo-widgets, or the app group entitlement is duplicated.
     [
       'expo-share-intent',

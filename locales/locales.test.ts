@@ -27,9 +27,9 @@ describe.each(['es', 'fr', 'de'])('%s', (language) => {
     expect(listKeys(resources[language])).toEqual(expect.arrayContaining(listKeys(resources.en)));
   });
 
-  test('translates every permission prompt', () => {
-    const getPromptKeys = (code) => Object.keys(jest.requireActual(`./${code}/permissionPrompts.json`));
+  test.each(['permissionPrompts', 'widgetPicker'])('translates every native text in %s', (fileName) => {
+    const getKeys = (code) => Object.keys(jest.requireActual(`./${code}/${fileName}.json`));
 
-    expect(getPromptKeys(language)).toEqual(getPromptKeys('en'));
+    expect(getKeys(language)).toEqual(getKeys('en'));
   });
 });

@@ -5,6 +5,9 @@ import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, symlinkSync } f
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+import { checkAndroidProject } from './release/checkAndroidProject';
+import { checkIosProject } from './release/checkIosProject';
+
 const PROJECT_DIRECTORY = path.dirname(__dirname);
 
 function runExpo(directory: string, commandArguments: string[]): void {
@@ -52,15 +55,21 @@ function copyProject(directory: string): void {
   symlinkSync(path.join(PROJECT_DIRECTORY, 'node_modules'), path.join(directory, 'node_modules'));
 }
 
-function checkNativeProjects(directory: string): void {
+async function checkNativeProjects(directory: string): Promise<void> {
   copyProject(directory);
   runExpo(directory, ['prebuild', '--no-install']);
+  await checkAndroidProject(directory);
+  checkIosProject(directory);
 }
 
-const temporaryDirectory = mkdtempSync(path.join(tmpdir(), 'volvelle-release-'));
-try {
-  checkBundles(path.join(temporaryDirectory, 'bundles'));
-  checkNativeProjects(path.join(temporaryDirectory, 'project'));
-} finally {
-  rmSync(temporaryDirectory, { recursive: true });
+async function checkRelease(): Promise<void> {
+  const temporaryDirectory = mkdtempSync(path.join(tmpdir(), 'volvelle-release-'));
+  try {
+    await checkNativeProjects(path.join(temporaryDirectory, 'project'));
+    checkBundles(path.join(temporaryDirectory, 'bundles'));
+  } finally {
+    rmSync(temporaryDirectory, { recursive: true });
+  }
 }
+
+void checkRelease();

@@ -3,9 +3,13 @@
 <data-extraction-rules>
   <cloud-backup>
     <exclude domain="sharedpref" path="SecureStore.xml" />
+    <exclude domain="file" path="widgets" />
+    <exclude domain="file" path="widget_images" />
     <exclude domain="file" path="journal/photos" />
   </cloud-backup>
   <device-transfer>
     <exclude domain="sharedpref" path="SecureStore.xml" />
+    <exclude domain="file" path="widgets" />
+    <exclude domain="file" path="widget_images" />
   </device-transfer>
 </data-extraction-rules>

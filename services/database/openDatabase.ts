@@ -7,7 +7,7 @@ import type { Database } from './types';
 export async function openDatabase(fileName: string): Promise<Database> {
   const connection = await openDatabaseAsync(fileName);
   try {
-    // secure_delete overwrites erased text. busy_timeout covers Android's widget task, which has its own runtime.
+    // secure_delete overwrites erased text. busy_timeout waits for the connection that a reload leaves behind.
     await connection.execAsync(
       'PRAGMA busy_timeout = 5000; PRAGMA journal_mode = WAL; PRAGMA secure_delete = ON',
     );
