@@ -8,14 +8,17 @@ import { useTheme } from '@/hooks/useTheme';
 
 /* Each component fills its parent. Render it as the parent's first child. */
 
+const TEXTURE_SIZE = { width: 600, height: 1000 };
+
 interface FillProps {
   borderRadius?: number;
 }
 
+/** Crops one shared bitmap. With `repeat`, Android would allocate a bitmap of the parent's size on every resize. */
 export function Grain({ borderRadius }: FillProps): ReactNode {
   return (
     <View aria-hidden style={[styles.fill, { borderRadius }]}>
-      <Image source={grainTexture} resizeMode="repeat" fadeDuration={0} style={styles.texture} />
+      <Image source={grainTexture} resizeMode="cover" fadeDuration={0} style={styles.texture} />
     </View>
   );
 }
@@ -61,6 +64,6 @@ export function GlossyFill({ gradient, borderRadius }: GlossyFillProps): ReactNo
 
 const styles = StyleSheet.create({
   fill: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
-  texture: { width: '100%', height: '100%' },
+  texture: { ...TEXTURE_SIZE, minWidth: '100%', minHeight: '100%' },
   bevel: { boxShadow: 'inset 0 1px 0 rgba(255, 255, 255, 0.35), inset 0 -2px 2px rgba(50, 25, 0, 0.25)' },
 });
