@@ -56,7 +56,7 @@ export function Vinyl({
       style={[{ width: size, height: size, borderRadius: size / 2, boxShadow: shadows.print }, style]}
     >
       <Animated.View style={[StyleSheet.absoluteFill, rotationStyle]}>
-        <Svg width={size} height={size} viewBox="0 0 100 100">
+        <Svg width="100%" height="100%" viewBox="0 0 100 100">
           <Circle
             cx={50}
             cy={50}

@@ -15,6 +15,9 @@ interface LabelWindowProps {
  */
 export function LabelWindow({ labels, visibleIndex, height, textStyle }: LabelWindowProps): ReactNode {
   const columnStyle = useAnimatedStyle(() => ({ transform: [{ translateY: -visibleIndex.get() * height }] }));
+  // iOS centres glyphs only in a line at least as high as the font's own, so the lines overlap.
+  const lineStyle = { height: 2 * height, lineHeight: 2 * height, marginVertical: -height / 2 };
+
   return (
     <View style={[styles.window, { height }]}>
       <Animated.View style={[styles.column, columnStyle]}>
@@ -23,7 +26,7 @@ export function LabelWindow({ labels, visibleIndex, height, textStyle }: LabelWi
             key={label}
             allowFontScaling={false}
             numberOfLines={1}
-            style={[styles.label, textStyle, { height, lineHeight: height }]}
+            style={[styles.label, textStyle, lineStyle]}
           >
             {label}
           </Text>
