@@ -4,6 +4,8 @@ import { useColorScheme } from 'react-native';
 
 import { AppLockGate } from '@/components/features/appLock/AppLockGate';
 import { ToastHost } from '@/components/ui/Toast';
+import { themes } from '@/constants/theme';
+import { useServices } from '@/hooks/useServices';
 import { ThemeProvider } from '@/hooks/useTheme';
 import { applicationStarted, applicationStopped } from '@/store/actions';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
@@ -12,6 +14,7 @@ import { ApplicationNavigation } from './ApplicationNavigation';
 import { ErrorBoundary } from './ErrorBoundary';
 
 export function ApplicationContent(): ReactNode {
+  const { systemAppearance } = useServices();
   const dispatch = useAppDispatch();
   const appearance = useAppSelector((state) => state.settings.appearance);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
@@ -21,6 +24,10 @@ export function ApplicationContent(): ReactNode {
     dispatch(applicationStarted());
     return () => void dispatch(applicationStopped());
   }, [dispatch]);
+
+  useEffect(() => {
+    systemAppearance.setAppearance(appearance, themes[colorScheme].colors.background);
+  }, [appearance, colorScheme, systemAppearance]);
 
   return (
     <ThemeProvider colorScheme={colorScheme}>

@@ -23,6 +23,7 @@ import { createScreenPrivacy } from './screenPrivacy/createScreenPrivacy';
 import { deviceShareSheet } from './shareSheet/deviceShareSheet';
 import { createSharedContent } from './sharedContent/createSharedContent';
 import { createSyncTransport } from './syncTransport/createSyncTransport';
+import { deviceSystemAppearance } from './systemAppearance/deviceSystemAppearance';
 import { createTokenStore } from './tokenStore/createTokenStore';
 import { createTransferFiles } from './transferFiles/createTransferFiles';
 import { createViewCapture } from './viewCapture/createViewCapture';
@@ -39,6 +40,7 @@ export function createPhoneServices(storage: JournalStorage): Services {
     locale: getDeviceLocale(),
     clock: systemClock,
     haptics: deviceHaptics,
+    systemAppearance: deviceSystemAppearance,
     lifecycle: deviceLifecycle,
     links: deviceLinks,
     shareSheet: deviceShareSheet,

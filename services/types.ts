@@ -23,6 +23,7 @@ import type { ScreenPrivacy } from './screenPrivacy/types';
 import type { ShareSheet } from './shareSheet/types';
 import type { SharedContent } from './sharedContent/types';
 import type { SyncTransport } from './syncTransport/types';
+import type { SystemAppearance } from './systemAppearance/types';
 import type { TokenStore } from './tokenStore/types';
 import type { TransferFiles } from './transferFiles/types';
 import type { ViewCapture } from './viewCapture/types';
@@ -46,6 +47,7 @@ export interface Services extends JournalStorage {
   locale: DeviceLocale;
   clock: Clock;
   haptics: Haptics;
+  systemAppearance: SystemAppearance;
   lifecycle: Lifecycle;
   links: Links;
   shareSheet: ShareSheet;

@@ -39,6 +39,7 @@ export async function createBrowserServices(journalName: string): Promise<Platfo
     locale: getDeviceLocale(),
     clock: systemClock,
     haptics: { play: () => undefined },
+    systemAppearance: { setAppearance: () => undefined },
     lifecycle: deviceLifecycle,
     links: browserLinks,
     shareSheet: browserShareSheet,

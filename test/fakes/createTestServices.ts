@@ -42,6 +42,7 @@ export async function createTestServices({ today = '2027-06-14', isPremium = fal
     locale: { language: 'en', regionCode: 'US' },
     clock: createFakeClock(`${today}T12:00:00Z`),
     haptics: { play: jest.fn() },
+    systemAppearance: { setAppearance: jest.fn() },
     lifecycle: createFakeLifecycle(),
     links: createFakeLinks(),
     shareSheet: { shareFile: jest.fn(async () => {}), shareText: jest.fn(async () => {}) },

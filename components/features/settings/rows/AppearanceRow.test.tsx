@@ -12,3 +12,12 @@ test('keeps the chosen appearance after a relaunch', async () => {
 
   expect(await screen.findByText('Dark')).toBeVisible();
 });
+
+test('passes the chosen appearance to the system', async () => {
+  const { services } = await renderApplication({ path: 'settings' });
+
+  await fireEvent.press(await screen.findByRole('button', { name: 'Appearance' }));
+  await fireEvent.press(await screen.findByRole('radio', { name: 'Dark' }));
+
+  expect(services.systemAppearance.setAppearance).toHaveBeenLastCalledWith('dark', '#17130F');
+});
