@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -5,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EnamelBackground, PaperBackground } from '@/components/ui/Materials';
 import { spacing } from '@/constants/theme';
 import { useBottomClearance } from '@/hooks/useBottomClearance';
+import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
 
 interface ScreenProps {
   background?: 'paper' | 'enamel';
@@ -35,9 +37,15 @@ export function Screen({
   return (
     <View testID={testID} style={styles.fill}>
       {background === 'paper' ? <PaperBackground /> : <EnamelBackground />}
+      {background === 'enamel' && <LightStatusBar />}
       <View style={[styles.fill, edgePadding, isPadded && styles.padded, style]}>{children}</View>
     </View>
   );
+}
+
+/** A covered screen stays mounted, and must give up the status bar. */
+function LightStatusBar(): ReactNode {
+  return useIsScreenVisible() && <StatusBar style="light" />;
 }
 
 const styles = StyleSheet.create({

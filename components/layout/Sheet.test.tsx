@@ -16,8 +16,6 @@ function TestSheet({ isContentHidden = false, ...sheetProps }) {
   );
 }
 
-afterEach(() => jest.useRealTimers());
-
 test('is not shown while the app lock covers the app', async () => {
   await render(<TestSheet isContentHidden />);
 
@@ -45,16 +43,4 @@ test.each([
   );
 
   expect(onClose).toHaveBeenCalledTimes(expectedCallCount);
-});
-
-test('calls onDismissed only after the exit transition', async () => {
-  jest.useFakeTimers();
-  const onDismissed = jest.fn();
-  await render(<TestSheet onDismissed={onDismissed} />);
-
-  await screen.rerender(<TestSheet isVisible={false} onDismissed={onDismissed} />);
-  expect(onDismissed).not.toHaveBeenCalled();
-  await act(() => jest.advanceTimersByTime(1000));
-
-  expect(onDismissed).toHaveBeenCalledTimes(1);
 });

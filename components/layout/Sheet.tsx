@@ -1,8 +1,8 @@
 import { BlurView } from 'expo-blur';
-import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,76 +12,53 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Grain } from '@/components/ui/Materials';
 import { Text } from '@/components/ui/Text';
 import { motion, spacing } from '@/constants/theme';
-import { useIsContentHidden } from '@/hooks/useIsContentHidden';
 import { createThemedStyles, useTheme } from '@/hooks/useTheme';
+
+import { ScreenModal, type ScreenModalProps } from './ScreenModal';
 
 const CLOSE_DRAG_DISTANCE = 96;
 const CLOSE_DRAG_VELOCITY = 800;
-/** Longer than the modal's native fade. */
-const DISMISS_DURATION_MS = 400;
 
-export interface SheetProps {
-  isVisible: boolean;
+export interface SheetProps extends ScreenModalProps {
   /** Called for the close button, the backdrop, a downward drag and Android's Back. */
   onClose: () => void;
-  /** Called after the sheet has left the screen. iOS cannot present a picker or another modal before then. */
-  onDismissed?: () => void;
   title: string;
   subtitle?: string;
   /** Fills the screen's height and adds no scroll view, for content that has its own list. */
   isFullHeight?: boolean;
   /** Pinned under the content. */
   footer?: ReactNode;
-  children?: ReactNode;
 }
 
 export function Sheet(props: SheetProps): ReactNode {
-  const { isVisible, onClose, onDismissed } = props;
+  const { isVisible, onClose, onDismissed, waitsForOtherModals } = props;
   const styles = useStyles();
   const { colorScheme } = useTheme();
   const insets = useSafeAreaInsets();
-  const isContentHidden = useIsContentHidden();
-  useDismissCallback(isVisible, onDismissed);
 
   return (
-    <Modal
-      visible={isVisible && !isContentHidden}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={onClose}
+    <ScreenModal
+      isVisible={isVisible}
+      onClose={onClose}
+      onDismissed={onDismissed}
+      waitsForOtherModals={waitsForOtherModals}
     >
-      <GestureHandlerRootView style={styles.fill}>
-        <BlurView intensity={18} tint={colorScheme} style={StyleSheet.absoluteFill} />
-        <Pressable
-          aria-hidden
-          accessible={false}
-          tabIndex={-1}
-          testID="sheet-backdrop"
-          onPress={onClose}
-          style={styles.backdrop}
-        />
-        <KeyboardAvoidingView behavior="padding" style={styles.keyboardContainer}>
-          <View style={[styles.panelContainer, { paddingTop: insets.top + spacing.md }]}>
-            <SheetPanel {...props} />
-          </View>
-        </KeyboardAvoidingView>
-      </GestureHandlerRootView>
-    </Modal>
+      <BlurView intensity={18} tint={colorScheme} style={StyleSheet.absoluteFill} />
+      <Pressable
+        aria-hidden
+        accessible={false}
+        tabIndex={-1}
+        testID="sheet-backdrop"
+        onPress={onClose}
+        style={styles.backdrop}
+      />
+      <KeyboardAvoidingView behavior="padding" style={styles.keyboardContainer}>
+        <View style={[styles.panelContainer, { paddingTop: insets.top + spacing.md }]}>
+          <SheetPanel {...props} />
+        </View>
+      </KeyboardAvoidingView>
+    </ScreenModal>
   );
-}
-
-function useDismissCallback(isVisible: boolean, onDismissed: (() => void) | undefined): void {
-  const wasVisible = useRef(false);
-  const notifyDismissed = useEffectEvent(() => onDismissed?.());
-  useEffect(() => {
-    const isClosing = wasVisible.current && !isVisible;
-    wasVisible.current = isVisible;
-    if (!isClosing) return undefined;
-    const timer = setTimeout(() => notifyDismissed(), DISMISS_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [isVisible]);
 }
 
 function SheetPanel({

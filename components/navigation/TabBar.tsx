@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { AddButton } from '@/components/ui/AddButton';
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -20,6 +20,12 @@ const iconByRouteName: Record<string, IconName> = {
   Playlist: 'disc',
   Settings: 'settings',
 };
+
+/** iOS has no trait for the role `tablist`, and Android rejects `tabbar`. */
+const TAB_LIST_PROPS =
+  Platform.OS === 'ios'
+    ? ({ accessibilityRole: 'tabbar', collapsable: false } as const)
+    : ({ role: 'tablist' } as const);
 
 interface TabBarProps extends BottomTabBarProps {
   onAddPress: () => void;
@@ -43,7 +49,7 @@ export function TabBar({ state, descriptors, navigation, onAddPress }: TabBarPro
         locations={[0, 0.7]}
         style={styles.fade}
       />
-      <View role="tablist" style={styles.capsule}>
+      <View {...TAB_LIST_PROPS} style={styles.capsule}>
         <GlossyFill gradient="tabBar" borderRadius={sizes.tabBar / 2} />
         {state.routes.map((route, index) => {
           const isFocused = index === state.index;

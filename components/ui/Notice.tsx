@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 import { Button } from './Button';
@@ -34,11 +35,12 @@ export function Notice({
   const { t } = useTranslation('ui');
   const styles = useStyles();
   const isError = tone === 'error';
+  useAnnouncement(title ? `${title}\n${message}` : message);
   return (
     <View style={[styles.notice, isError && styles.error, style]}>
       <Icon name={icon ?? (isError ? 'alert-circle' : 'info')} tone={isError ? 'accent' : 'secondary'} />
       <View style={styles.body}>
-        <View accessible role={isError ? 'alert' : undefined} aria-live="polite" style={styles.texts}>
+        <View accessible role={isError ? 'alert' : undefined} style={styles.texts}>
           {title ? <Text variant="rowTitle">{title}</Text> : null}
           <Text variant="subtitle" tone={title ? 'secondary' : 'primary'}>
             {message}

@@ -1,6 +1,7 @@
 import { type ReactNode, type Ref, useState } from 'react';
 import { type StyleProp, TextInput, type TextInputProps, View, type ViewStyle } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { createThemedStyles, useTheme } from '@/hooks/useTheme';
 import { countCodePoints } from '@/utils/text';
 
@@ -43,6 +44,7 @@ export function TextField({
   const themeProps = useTextInputTheme();
   const [isFocused, setIsFocused] = useState(false);
   const characterCount = countCodePoints(inputProps.value);
+  useAnnouncement(error);
   return (
     <View style={[styles.field, containerStyle]}>
       <View style={styles.row}>
@@ -70,7 +72,7 @@ export function TextField({
         style={[styles.input, isFocused && styles.focused, Boolean(error) && styles.invalid, style]}
       />
       {error ? (
-        <View accessible role="alert" aria-live="polite" style={styles.row}>
+        <View accessible role="alert" style={styles.row}>
           <Icon name="alert-circle" size={16} tone="accent" />
           <Text variant="caption" tone="accent" style={styles.flexibleText}>
             {error}

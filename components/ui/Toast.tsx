@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
 import { radii, sizes, spacing } from '@/constants/theme';
@@ -14,6 +16,7 @@ import { Text } from './Text';
 
 const SHORT_DURATION_MS = 3500;
 const LONG_DURATION_MS = 7000;
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 
 type ToastTone = 'info' | 'success' | 'error';
 
@@ -74,12 +77,28 @@ const toastConfig: ToastConfig = {
 export function ToastHost(): ReactNode {
   const bottomOffset = useFloatingOffset() + sizes.tabBar + spacing.md;
   const isContentHidden = useIsContentHidden();
+  const isMotionReduced = useReducedMotion();
+  const styles = useStyles();
+  // The library avoids the keyboard on iOS only, and an edge-to-edge Android window does not resize.
+  const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
   if (isContentHidden) return null;
 
-  return <Toast config={toastConfig} type="message" position="bottom" bottomOffset={bottomOffset} />;
+  return (
+    <View style={[styles.host, { bottom: Math.max(keyboardHeight + spacing.md - bottomOffset, 0) }]}>
+      <Toast
+        config={toastConfig}
+        type="message"
+        position="bottom"
+        bottomOffset={bottomOffset}
+        avoidKeyboard={false}
+        animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
+      />
+    </View>
+  );
 }
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
+  host: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
   toast: {
     alignSelf: 'stretch',
     minHeight: 52,

@@ -18,6 +18,7 @@ for (const [name, memoryId] of [
     await (await downloadEvent).saveAs(imagePath);
     expect(await sharp(imagePath).metadata()).toMatchObject({ format: 'jpeg', width: 1050 });
 
+    await page.getByRole('button', { name: 'Share', exact: true }).click();
     await page.getByRole('radio', { name: 'Text' }).click();
     await captureScreenshots(page, `postcard-${name}-as-text`);
   });

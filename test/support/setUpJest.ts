@@ -3,6 +3,8 @@ import { setUpTests } from 'react-native-reanimated';
 
 import { setUpTranslations } from '@/services/locale/setUpTranslations';
 
+import './setUpModal';
+
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );

@@ -5,6 +5,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { useTextInputTheme } from '@/components/ui/TextField';
 import { MAX_NOTE_LENGTH, MAX_TITLE_LENGTH } from '@/constants/limits';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { countCodePoints } from '@/utils/text';
 
@@ -87,11 +88,13 @@ const RuledLines = memo(function RuledLines(props: { lineCount: number; lineHeig
 function LengthCounter({ text, limit }: { text: string; limit: number }): ReactNode {
   const { t } = useTranslation('editor');
   const length = countCodePoints(text);
+  const excessMessage = length > limit ? t('length.exceeded', { count: length - limit }) : undefined;
+  useAnnouncement(excessMessage);
   if (length < limit * COUNTER_THRESHOLD) return null;
 
-  return length > limit ? (
+  return excessMessage ? (
     <Text role="alert" variant="captionStrong" tone="accent" align="right">
-      {t('length.exceeded', { count: length - limit })}
+      {excessMessage}
     </Text>
   ) : (
     <Text variant="caption" tone="secondary" align="right">

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { Keyboard } from 'react-native';
 
@@ -9,13 +8,11 @@ interface SheetVisibility {
   closeSheet(): void;
 }
 
-/** A sheet is a native modal, so it hides while a share or a link shows another screen above the Editor. */
 export function useSheetVisibility(): SheetVisibility {
-  const isFocused = useIsFocused();
-  const [isOpen, setIsOpen] = useState(false);
+  const [isVisible, setIsVisible] = useState(false);
   const openSheet = useCallback(() => {
     Keyboard.dismiss();
-    setIsOpen(true);
+    setIsVisible(true);
   }, []);
-  return { isVisible: isOpen && isFocused, openSheet, closeSheet: () => setIsOpen(false) };
+  return { isVisible, openSheet, closeSheet: () => setIsVisible(false) };
 }

@@ -1,13 +1,14 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { type ReactNode, useCallback, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, BackHandler, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { motion, radii, spacing } from '@/constants/theme';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 interface MapCardProps {
   title: string;
@@ -33,20 +34,17 @@ export function MapCard({
   const { t } = useTranslation('ui');
   const dismiss = onBack ?? onClose;
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
-  useFocusEffect(
-    useCallback(() => {
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        dismiss();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [dismiss]),
-  );
+  useAnnouncement(title);
+  useAndroidBack(dismiss);
 
   return (
     <Animated.View entering={FadeInDown.duration(motion.fadeDurationMs)}>
-      <Card borderRadius={radii.group} onAccessibilityEscape={dismiss} style={[styles.card, { maxHeight }]}>
+      <Card
+        collapsable={false}
+        borderRadius={radii.group}
+        onAccessibilityEscape={dismiss}
+        style={[styles.card, { maxHeight }]}
+      >
         <View style={styles.header}>
           {onBack && (
             <IconButton

@@ -1,17 +1,18 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ScreenModal } from '@/components/layout/ScreenModal';
 import { MemoryPhoto } from '@/components/shared/MemoryPhoto';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { materialColors } from '@/constants/colors';
 import { radii, spacing } from '@/constants/theme';
-import { useIsContentHidden } from '@/hooks/useIsContentHidden';
+import { useChangeAnnouncement } from '@/hooks/useAnnouncement';
 import type { Photo } from '@/types/journal';
 import { getFittedSize } from '@/utils/photoZoom';
 
@@ -26,21 +27,11 @@ interface PhotoViewerProps {
 }
 
 export function PhotoViewer({ isVisible, ...contentProps }: PhotoViewerProps): ReactNode {
-  const isContentHidden = useIsContentHidden();
   return (
-    <Modal
-      visible={isVisible && !isContentHidden}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={contentProps.onClose}
-    >
-      <GestureHandlerRootView style={styles.root}>
-        <StatusBar style="light" />
-        <PhotoViewerContent {...contentProps} />
-      </GestureHandlerRootView>
-    </Modal>
+    <ScreenModal isVisible={isVisible} onClose={contentProps.onClose}>
+      <StatusBar style="light" />
+      <PhotoViewerContent {...contentProps} />
+    </ScreenModal>
   );
 }
 
@@ -53,6 +44,8 @@ function PhotoViewerContent({
   const { t } = useTranslation('memory');
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
+  const positionLabel = t('photos.position', { position: index + 1, total: photos.length });
+  useChangeAnnouncement(positionLabel);
   const viewport = { width, height };
   const viewer = usePhotoViewerGestures({
     viewport,
@@ -114,8 +107,8 @@ function PhotoViewerContent({
             isDisabled={index === 0}
             onPress={() => viewer.showPhoto(index - 1)}
           />
-          <Text variant="label" tone="inverse" aria-live="polite" maxFontSizeMultiplier={1.5}>
-            {t('photos.position', { position: index + 1, total: photos.length })}
+          <Text variant="label" tone="inverse" maxFontSizeMultiplier={1.5}>
+            {positionLabel}
           </Text>
           <IconButton
             icon="chevron-right"

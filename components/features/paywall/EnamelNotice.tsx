@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Medallion } from '@/components/ui/Medallion';
 import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 import { useIsShortScreen } from './useIsShortScreen';
@@ -18,9 +19,10 @@ interface EnamelNoticeProps {
 export function EnamelNotice({ icon, title, message }: EnamelNoticeProps): ReactNode {
   const styles = useStyles();
   const isShortScreen = useIsShortScreen();
+  useAnnouncement(title ?? message);
   if (title === undefined) {
     return (
-      <View accessible role="alert" aria-live="polite" style={[styles.notice, styles.inline]}>
+      <View accessible role="alert" style={[styles.notice, styles.inline]}>
         <Icon name={icon} size={18} tone="highlight" />
         <Text variant="subtitle" tone="inverse" style={styles.inlineMessage}>
           {message}
@@ -29,12 +31,7 @@ export function EnamelNotice({ icon, title, message }: EnamelNoticeProps): React
     );
   }
   return (
-    <View
-      accessible
-      role="alert"
-      aria-live="polite"
-      style={[styles.notice, styles.panel, isShortScreen && styles.compactPanel]}
-    >
+    <View accessible role="alert" style={[styles.notice, styles.panel, isShortScreen && styles.compactPanel]}>
       {!isShortScreen && <Medallion icon={icon} />}
       <Text variant="cardTitle" tone="inverse" align="center">
         {title}

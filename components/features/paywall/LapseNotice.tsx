@@ -39,7 +39,13 @@ export function LapseNotice(): ReactNode {
     </>
   );
   return (
-    <Sheet isVisible={isVisible} title={t('lapse.title')} footer={footer} onClose={dismissNotice}>
+    <Sheet
+      isVisible={isVisible}
+      waitsForOtherModals
+      title={t('lapse.title')}
+      footer={footer}
+      onClose={dismissNotice}
+    >
       <SectionGroup>
         {EFFECTS.map(({ key, icon }) => (
           <SectionRow

@@ -1,4 +1,3 @@
-import { StatusBar } from 'expo-status-bar';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -31,14 +30,9 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
   }, [flow.isGranted]);
 
   const isMember = isPremium && !flow.isPurchasing && !flow.isRestoring;
-  return (
-    <>
-      <StatusBar style="light" />
-      {isMember ? (
-        <MemberPage isNewMember={flow.isGranted} onClose={navigation.goBack} />
-      ) : (
-        <OfferPage feature={feature} date={date} flow={flow} onClose={navigation.goBack} />
-      )}
-    </>
+  return isMember ? (
+    <MemberPage isNewMember={flow.isGranted} onClose={navigation.goBack} />
+  ) : (
+    <OfferPage feature={feature} date={date} flow={flow} onClose={navigation.goBack} />
   );
 }

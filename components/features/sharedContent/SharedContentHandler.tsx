@@ -50,12 +50,13 @@ export function SharedContentHandler(): ReactNode {
       {pendingCount > 0 && (
         <View style={styles.overlay}>
           <Card>
-            <LoadingState message={t('share.importing')} />
+            <LoadingState message={t('share.importing')} style={styles.loading} />
           </Card>
         </View>
       )}
       <Sheet
         isVisible={failure.isVisible}
+        waitsForOtherModals
         onClose={hideFailure}
         title={t('share.failedTitle')}
         footer={<Button label={t('share.acknowledge')} onPress={hideFailure} />}
@@ -69,6 +70,8 @@ export function SharedContentHandler(): ReactNode {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  // On a phone, a child that grows would stretch the card to the screen's height.
+  loading: { flexGrow: 0 },
   overlay: {
     position: 'absolute',
     inset: 0,

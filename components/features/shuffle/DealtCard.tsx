@@ -116,7 +116,6 @@ export function DealtCard({ isDiscarded, onPress, onSwipe, onExited, children }:
     <GestureDetector gesture={gesture}>
       <Animated.View
         aria-hidden={isDiscarded}
-        aria-live={isDiscarded ? 'off' : 'polite'}
         style={[StyleSheet.absoluteFill, isDiscarded && styles.untouchable, cardStyle]}
       >
         {/* Only the content shows a press: a translucent card would reveal the deck under it. */}

@@ -5,6 +5,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { type AreaSize, FittedArea } from '@/components/layout/FittedArea';
 import { Card } from '@/components/ui/Card';
 import { spacing } from '@/constants/theme';
+import { useChangeAnnouncement } from '@/hooks/useAnnouncement';
+import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useMemoryTitle } from '@/hooks/useMemoryTitle';
 import type { ShuffleCard } from '@/store/slices/shuffle/loadShuffleCard';
 
 import { CardBack } from './CardBack';
@@ -33,6 +36,9 @@ function getCardSize(area: AreaSize): AreaSize {
 export function ShuffleDeck({ card, onOpen, onSwipe }: ShuffleDeckProps): ReactNode {
   const { t } = useTranslation('ui');
   const fontScale = Math.max(useWindowDimensions().fontScale, 1);
+  const { formatDate } = useDateFormatter();
+  const getMemoryTitle = useMemoryTitle();
+  useChangeAnnouncement(card && `${getMemoryTitle(card.memory)}, ${formatDate(card.memory.date)}`);
   // The previous card stays mounted under its key, so that its exit continues from the release point.
   const [cards, setCards] = useState<{ top?: ShuffleCard; discarded?: ShuffleCard }>({ top: card });
   if (card !== cards.top) {

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { materialColors } from '@/constants/colors';
 import { spacing } from '@/constants/theme';
+import { useChangeAnnouncement } from '@/hooks/useAnnouncement';
 
 /** With more pages than this, one segment stands for several. */
 const MAX_SEGMENT_COUNT = 24;
@@ -17,14 +18,10 @@ export function SequenceProgress({ pageIndex, pageCount }: SequenceProgressProps
   const { t } = useTranslation('wheel');
   const segmentCount = Math.min(pageCount, MAX_SEGMENT_COUNT);
   const litSegmentCount = Math.ceil(((pageIndex + 1) * segmentCount) / pageCount);
+  const label = t('sequence.progress', { page: pageIndex + 1, pageCount });
+  useChangeAnnouncement(label);
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t('sequence.progress', { page: pageIndex + 1, pageCount })}
-      aria-live="polite"
-      style={styles.track}
-    >
+    <View accessible role="progressbar" aria-label={label} style={styles.track}>
       {Array.from({ length: segmentCount }, (_, index) => (
         <View key={index} style={[styles.segment, index < litSegmentCount && styles.litSegment]} />
       ))}

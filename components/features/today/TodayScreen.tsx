@@ -1,5 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
-import { StatusBar } from 'expo-status-bar';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -31,7 +29,6 @@ const CLOSING_PAGE_KEY = 'closing';
 export function TodayScreen({ navigation }: RootScreenProps<'Today'>): ReactNode {
   const { t } = useTranslation(['wheel', 'ui', 'memory']);
   const { formatMonthDay } = useDateFormatter();
-  const isFocused = useIsFocused();
   const setMuted = useMemoryMuting();
   const today = useToday();
   const monthDay = getMonthDay(today);
@@ -74,7 +71,6 @@ export function TodayScreen({ navigation }: RootScreenProps<'Today'>): ReactNode
 
   return (
     <Screen background="enamel" testID="today-screen" style={styles.screen}>
-      {isFocused && <StatusBar style="light" />}
       <View style={styles.bar}>
         <IconButton icon="x" variant="enamel" label={t('ui:close')} onPress={navigation.goBack} />
         <Text variant="sectionLabel" tone="highlight" align="center" style={styles.fill}>

@@ -93,3 +93,21 @@ test.each([
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
+
+test('closes before the system’s share sheet opens', async () => {
+  const { shareSheet } = await openShareSheet();
+
+  await pressButton('Share postcard');
+
+  await waitFor(() => expect(shareSheet.shareFile).toHaveBeenCalled());
+  expect(screen.queryByTestId('postcard')).toBeNull();
+});
+
+test('explains a failure of the system’s share sheet', async () => {
+  const { shareSheet } = await openShareSheet();
+  shareSheet.shareFile.mockRejectedValue(new Error('No activity found'));
+
+  await pressButton('Share postcard');
+
+  expect(await screen.findByText('That wasn’t shared. Try again.')).toBeOnTheScreen();
+});

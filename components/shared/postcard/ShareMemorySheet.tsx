@@ -9,11 +9,13 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
+import { showToast } from '@/components/ui/Toast';
 import { JOURNAL_CACHE_DIRECTORIES } from '@/constants/cacheDirectories';
 import { spacing } from '@/constants/theme';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useServices } from '@/hooks/useServices';
 import { createThemedStyles } from '@/hooks/useTheme';
+import type { SharedFile } from '@/services/shareSheet/types';
 import type { MemoryDetails } from '@/types/journal';
 import { type OperationError, toOperationError } from '@/utils/errors';
 import { formatMemoryText } from '@/utils/memoryText';
@@ -44,33 +46,43 @@ export function ShareMemorySheet({ memory, isVisible, onClose }: ShareMemoryShee
   const [photoIndex, setPhotoIndex] = useState(0);
   const [isSharing, setIsSharing] = useState(false);
   const [error, setError] = useState<OperationError | null>(null);
+  const pendingShare = useRef<(() => Promise<void>) | null>(null);
 
   const localPhotos = memory.photos.filter((photo) => photos.getPhotoUri(photo.id) !== null);
   const photoId = localPhotos[photoIndex % localPhotos.length]?.id ?? null;
   const text = formatMemoryText(memory, formatDate(memory.date));
 
-  async function sharePostcard(): Promise<void> {
+  async function writePostcard(): Promise<SharedFile> {
     const bytes = await viewCapture.captureJpeg(postcardRef.current!);
     const name = `volvelle-${memory.date}.jpg`;
     const path = `${POSTCARD_DIRECTORY}/${name}`;
     // The receiving app can read the file after the share sheet closes, so it stays until the next share.
     await cache.deleteDirectory(POSTCARD_DIRECTORY);
     await cache.writeBytes(path, bytes);
-    await shareSheet.shareFile({ uri: cache.getUri(path), name, mimeType: 'image/jpeg' });
+    return { uri: cache.getUri(path), name, mimeType: 'image/jpeg' };
   }
 
-  async function shareMemory(): Promise<void> {
+  async function prepareShare(): Promise<void> {
     setError(null);
     setIsSharing(true);
     try {
-      await (format === 'postcard' ? sharePostcard() : shareSheet.shareText(text));
+      const file = format === 'postcard' ? await writePostcard() : null;
+      pendingShare.current = () => (file ? shareSheet.shareFile(file) : shareSheet.shareText(text));
+      onClose();
     } catch (cause) {
       setError(toOperationError(cause));
     }
     setIsSharing(false);
   }
 
+  /** On iOS a modal under the system's share sheet cannot be dismissed, which the app lock needs. */
+  function openPendingShare(): void {
+    pendingShare.current?.().catch(() => showToast({ message: t('failed'), tone: 'error' }));
+    pendingShare.current = null;
+  }
+
   function closeSheet(): void {
+    if (isSharing) return;
     setError(null);
     onClose();
   }
@@ -91,7 +103,7 @@ export function ShareMemorySheet({ memory, isVisible, onClose }: ShareMemoryShee
           icon="share"
           label={t(`share.${format}`)}
           isLoading={isSharing}
-          onPress={() => void shareMemory()}
+          onPress={() => void prepareShare()}
           style={styles.shareButton}
         />
       </View>
@@ -99,7 +111,13 @@ export function ShareMemorySheet({ memory, isVisible, onClose }: ShareMemoryShee
   );
 
   return (
-    <Sheet isVisible={isVisible} onClose={closeSheet} title={t('title')} footer={footer}>
+    <Sheet
+      isVisible={isVisible}
+      onClose={closeSheet}
+      onDismissed={openPendingShare}
+      title={t('title')}
+      footer={footer}
+    >
       <SegmentedControl
         label={t('format.label')}
         options={FORMATS.map((value) => ({ value, label: t(`format.${value}`) }))}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { TransferProgress } from '@/utils/transfer/types';
 
 interface TransferStatusProps {
@@ -15,10 +16,12 @@ interface TransferStatusProps {
 
 /** The centred picture and words of a transfer that is running or has ended. */
 export function TransferStatus({ picture, title, message, progress }: TransferStatusProps): ReactNode {
+  useAnnouncement(title);
+
   return (
     <View style={styles.status}>
       <View style={styles.picture}>{picture}</View>
-      <Text role="heading" aria-live="polite" variant="memoryTitle" align="center">
+      <Text role="heading" variant="memoryTitle" align="center">
         {title}
       </Text>
       {progress && (

@@ -11,6 +11,7 @@ import { useMapTiles } from '@/components/shared/map/useMapTiles';
 import { Grain } from '@/components/ui/Materials';
 import { Text } from '@/components/ui/Text';
 import { MAP_PIN_SIZE, MAX_TILE_LEVEL } from '@/constants/map';
+import { useChangeAnnouncement } from '@/hooks/useAnnouncement';
 import { createThemedStyles } from '@/hooks/useTheme';
 import type { MapViewHandle } from '@/services/maps/types';
 import type { Camera, Coordinate } from '@/types/places';
@@ -37,6 +38,7 @@ export function PinMap({ start, caption, onPinChange }: PinMapProps): ReactNode 
   const tilesState = useMapTiles();
   const [size, measureLayout] = useLayoutSize();
   const [camera, setCamera] = useState<Camera>({ lat: start.lat, lng: start.lng, zoom: MAX_TILE_LEVEL });
+  useChangeAnnouncement(caption);
 
   function handleCameraChange(nextCamera: Camera): void {
     setCamera(nextCamera);
@@ -63,13 +65,7 @@ export function PinMap({ start, caption, onPinChange }: PinMapProps): ReactNode 
           {size.height >= MIN_CONTROLS_HEIGHT && (
             <>
               <View style={styles.caption}>
-                <Text
-                  variant="label"
-                  align="center"
-                  numberOfLines={1}
-                  maxFontSizeMultiplier={1.3}
-                  aria-live="polite"
-                >
+                <Text variant="label" align="center" numberOfLines={1} maxFontSizeMultiplier={1.3}>
                   {caption}
                 </Text>
                 <Text variant="caption" tone="secondary" align="center" maxFontSizeMultiplier={1.3}>

@@ -10,6 +10,7 @@ import { SectionGroup } from '@/components/ui/SectionGroup';
 import { SectionRow } from '@/components/ui/SectionRow';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useServices } from '@/hooks/useServices';
 import { useGetEarlierPlacesQuery, useSearchCitiesQuery } from '@/store/api/placeEndpoints';
 import { useAppSelector } from '@/store/hooks';
@@ -68,6 +69,7 @@ export function PlaceSearchPage({
   const hasNoMatch =
     isSearching && earlier.isSuccess && cities.isSuccess && earlierPlaces.length + otherCities.length === 0;
   const failedQuery = [earlier, cities].find((result) => result.isError);
+  useAnnouncement(hasNoMatch ? t('picker.noMatch') : undefined);
 
   return (
     <>
@@ -132,7 +134,7 @@ export function PlaceSearchPage({
         <PlaceGroup title={t('picker.earlier')} places={earlierPlaces} onSelect={selectPlace} />
         <PlaceGroup title={t('picker.cities')} places={otherCities} onSelect={selectPlace} />
         {hasNoMatch && (
-          <Text variant="cardNote" tone="secondary" align="center" aria-live="polite" style={styles.text}>
+          <Text variant="cardNote" tone="secondary" align="center" style={styles.text}>
             {t('picker.noMatch')}
           </Text>
         )}

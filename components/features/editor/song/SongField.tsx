@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Sheet } from '@/components/layout/Sheet';
@@ -9,6 +9,7 @@ import { Vinyl } from '@/components/ui/Vinyl';
 import { useLazyGetStoredSongQuery } from '@/store/api/songEndpoints';
 import type { Song } from '@/types/journal';
 
+import { useSheetVisibility } from '../useSheetVisibility';
 import { SongPicker } from './SongPicker';
 
 interface SongFieldProps {
@@ -19,12 +20,12 @@ interface SongFieldProps {
 /** One row of the Editor's inset group, with its picker sheet and favourite toggle. */
 export function SongField({ song, onChange }: SongFieldProps): ReactNode {
   const { t } = useTranslation('songs');
-  const [isPickerVisible, setIsPickerVisible] = useState(false);
+  const { isVisible, openSheet, closeSheet } = useSheetVisibility();
   const [getStoredSong] = useLazyGetStoredSongQuery();
 
   function changeSong(newSong: Song | null): void {
     onChange(newSong);
-    setIsPickerVisible(false);
+    closeSheet();
   }
 
   /** Other memories can share the picked song, so it keeps its stored favourite mark and link. */
@@ -44,7 +45,7 @@ export function SongField({ song, onChange }: SongFieldProps): ReactNode {
         title={song?.title ?? t('field.add')}
         subtitle={song?.artist}
         leading={song ? <SongRecord song={song} /> : <Vinyl />}
-        onPress={() => setIsPickerVisible(true)}
+        onPress={openSheet}
         trailing={
           song && (
             <IconButton
@@ -57,12 +58,7 @@ export function SongField({ song, onChange }: SongFieldProps): ReactNode {
           )
         }
       />
-      <Sheet
-        isVisible={isPickerVisible}
-        onClose={() => setIsPickerVisible(false)}
-        title={t('picker.title')}
-        isFullHeight
-      >
+      <Sheet isVisible={isVisible} onClose={closeSheet} title={t('picker.title')} isFullHeight>
         <SongPicker
           currentSong={song}
           onPick={(pickedSong) => void pickSong(pickedSong)}

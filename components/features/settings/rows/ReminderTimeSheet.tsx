@@ -9,6 +9,7 @@ import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { radii, spacing } from '@/constants/theme';
+import { useChangeAnnouncement } from '@/hooks/useAnnouncement';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { settingsChanged } from '@/store/slices/settings/settingsSlice';
@@ -35,6 +36,7 @@ export function ReminderTimeSheet({ isVisible, onClose }: ReminderTimeSheetProps
   const savedTime = useAppSelector((state) => state.settings.reminderTime);
   const [chosenTime, setChosenTime] = useState<string | null>(null);
   const time = chosenTime ?? savedTime;
+  useChangeAnnouncement(formatTime(time));
 
   function saveAndClose(): void {
     if (time !== savedTime) dispatch(settingsChanged({ reminderTime: time }));
@@ -71,7 +73,7 @@ export function ReminderTimeSheet({ isVisible, onClose }: ReminderTimeSheetProps
     >
       <Card variant="enamel" borderRadius={radii.group} style={styles.clock}>
         {renderStepper('hour')}
-        <Text aria-live="polite" variant="title" tone="highlight" align="center" style={styles.time}>
+        <Text variant="title" tone="highlight" align="center" style={styles.time}>
           {formatTime(time)}
         </Text>
         {renderStepper('minute')}

@@ -1,0 +1,27 @@
+import { useEffect, useId, useSyncExternalStore } from 'react';
+
+let queuedIds: string[] = [];
+const listeners = new Set<() => void>();
+
+function setQueuedIds(ids: string[]): void {
+  queuedIds = ids;
+  listeners.forEach((listener) => listener());
+}
+
+function subscribe(listener: () => void): () => void {
+  listeners.add(listener);
+  return () => void listeners.delete(listener);
+}
+
+/** Keeps the caller in the app's queue of modals while `isQueued`, and returns whether it is at the head. */
+export function useIsFirstModal(isQueued: boolean): boolean {
+  const id = useId();
+
+  useEffect(() => {
+    if (!isQueued) return undefined;
+    setQueuedIds([...queuedIds, id]);
+    return () => setQueuedIds(queuedIds.filter((queuedId) => queuedId !== id));
+  }, [id, isQueued]);
+
+  return useSyncExternalStore(subscribe, () => queuedIds[0] === id);
+}
