@@ -33,7 +33,7 @@ const createPlatformProject = (platform) => ({
   preset: `jest-expo/${platform}`,
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
-  setupFilesAfterEnv: ['<rootDir>/test/support/setUpJest.ts'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/setUpJest.ts', '<rootDir>/test/support/limitStackTraces.js'],
   testMatch: ['<rootDir>/**/*.test.{ts,tsx}'],
   testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/integration/'],
 });

@@ -47,25 +47,29 @@ export function RootNavigator(): ReactNode {
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           {/* On Day a sideways swipe changes the date, so only a swipe from the edge goes back. */}
-          <Stack.Screen name="Day" component={DayScreen} options={{ fullScreenGestureEnabled: false }} />
-          <Stack.Screen name="Today" component={TodayScreen} options={sheetOptions} />
-          <Stack.Screen name="MemoryDetail" component={MemoryDetailScreen} />
-          <Stack.Screen name="Editor" component={EditorScreen} options={sheetOptions} />
-          <Stack.Screen name="Search" component={SearchScreen} />
-          <Stack.Screen name="Paywall" component={PaywallScreen} options={sheetOptions} />
-          <Stack.Screen name="Widgets" component={WidgetsScreen} />
-          <Stack.Screen name="Categories" component={CategoriesScreen} />
-          <Stack.Screen name="WorldEventSettings" component={WorldEventSettingsScreen} />
-          <Stack.Screen name="MutedMemories" component={MutedMemoriesScreen} />
-          <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
-          <Stack.Screen name="CloudSync" component={CloudSyncScreen} />
-          <Stack.Screen name="SignIn" component={SignInScreen} />
-          <Stack.Screen name="Export" component={ExportScreen} />
-          <Stack.Screen name="Import" component={ImportScreen} />
-          <Stack.Screen name="About" component={AboutScreen} />
+          <Stack.Screen
+            name="Day"
+            getComponent={() => DayScreen}
+            options={{ fullScreenGestureEnabled: false }}
+          />
+          <Stack.Screen name="Today" getComponent={() => TodayScreen} options={sheetOptions} />
+          <Stack.Screen name="MemoryDetail" getComponent={() => MemoryDetailScreen} />
+          <Stack.Screen name="Editor" getComponent={() => EditorScreen} options={sheetOptions} />
+          <Stack.Screen name="Search" getComponent={() => SearchScreen} />
+          <Stack.Screen name="Paywall" getComponent={() => PaywallScreen} options={sheetOptions} />
+          <Stack.Screen name="Widgets" getComponent={() => WidgetsScreen} />
+          <Stack.Screen name="Categories" getComponent={() => CategoriesScreen} />
+          <Stack.Screen name="WorldEventSettings" getComponent={() => WorldEventSettingsScreen} />
+          <Stack.Screen name="MutedMemories" getComponent={() => MutedMemoriesScreen} />
+          <Stack.Screen name="RecentlyDeleted" getComponent={() => RecentlyDeletedScreen} />
+          <Stack.Screen name="CloudSync" getComponent={() => CloudSyncScreen} />
+          <Stack.Screen name="SignIn" getComponent={() => SignInScreen} />
+          <Stack.Screen name="Export" getComponent={() => ExportScreen} />
+          <Stack.Screen name="Import" getComponent={() => ImportScreen} />
+          <Stack.Screen name="About" getComponent={() => AboutScreen} />
         </>
       ) : (
-        <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+        <Stack.Screen name="Onboarding" getComponent={() => OnboardingScreen} />
       )}
     </Stack.Navigator>
   );

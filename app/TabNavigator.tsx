@@ -20,10 +20,18 @@ export function TabNavigator({ navigation }: RootScreenProps<'Tabs'>): ReactNode
       tabBar={(props) => <TabBar {...props} onAddPress={() => navigation.navigate('Editor')} />}
     >
       <Tabs.Screen name="Wheel" component={WheelScreen} options={{ title: t('tabs.wheel') }} />
-      <Tabs.Screen name="Shuffle" component={ShuffleScreen} options={{ title: t('tabs.shuffle') }} />
-      <Tabs.Screen name="Map" component={MapScreen} options={{ title: t('tabs.map') }} />
-      <Tabs.Screen name="Playlist" component={PlaylistScreen} options={{ title: t('tabs.playlist') }} />
-      <Tabs.Screen name="Settings" component={SettingsScreen} options={{ title: t('tabs.settings') }} />
+      <Tabs.Screen name="Shuffle" getComponent={() => ShuffleScreen} options={{ title: t('tabs.shuffle') }} />
+      <Tabs.Screen name="Map" getComponent={() => MapScreen} options={{ title: t('tabs.map') }} />
+      <Tabs.Screen
+        name="Playlist"
+        getComponent={() => PlaylistScreen}
+        options={{ title: t('tabs.playlist') }}
+      />
+      <Tabs.Screen
+        name="Settings"
+        getComponent={() => SettingsScreen}
+        options={{ title: t('tabs.settings') }}
+      />
     </Tabs.Navigator>
   );
 }

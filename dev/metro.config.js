@@ -1,8 +1,11 @@
 const { getDefaultConfig } = require('expo/metro-config');
 const path = require('node:path');
 
+const releaseConfig = require('../metro.config');
+
 const config = getDefaultConfig(__dirname);
 config.watchFolders.push(path.dirname(__dirname));
 config.resolver.assetExts.push('wasm');
+config.transformer.getTransformOptions = releaseConfig.transformer.getTransformOptions;
 
 module.exports = config;
