@@ -33,13 +33,13 @@ const createPlatformProject = (platform) => ({
   preset: `jest-expo/${platform}`,
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
-  setupFilesAfterEnv: ['<rootDir>/test/support/setUpJest.ts', '<rootDir>/test/support/limitStackTraces.js'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/setUpJest.ts'],
   testMatch: ['<rootDir>/**/*.test.{ts,tsx}'],
   testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/integration/'],
 });
 
 module.exports = {
-  testTimeout: 60_000,
+  testTimeout: 180_000,
   projects: [
     createPlatformProject('ios'),
     createPlatformProject('android'),

@@ -24,9 +24,10 @@ export default defineConfig({
   projects: [
     { name: 'flows', testDir: 'test/e2e' },
     { name: 'screenshots', testDir: 'test/screenshots', use: { deviceScaleFactor: 1.5 } },
+    { name: 'benchmarks', testDir: 'test/benchmarks', testMatch: '*.spec.ts', timeout: 600_000 },
   ],
   webServer: {
-    command: `npx expo start dev --port ${port}`,
+    command: `npx expo start dev --port ${port} ${process.env.PREVIEW_OPTIONS ?? ''}`,
     env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     url: baseURL,
     reuseExistingServer: !process.env.CI,

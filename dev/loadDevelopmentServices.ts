@@ -39,7 +39,8 @@ export async function loadDevelopmentServices(
 ): Promise<Services> {
   if (getSwitch('storage') === 'unopenable') throw new Error('file is not a database');
 
-  const journalName = `journal-${getSwitch('journal')}`;
+  const journal = getSwitch('journal');
+  const journalName = journal === 'large' ? `journal-large-${getSwitch('largeSize')}` : `journal-${journal}`;
   if (getSwitch('isResetPending')) await deleteJournalData(journalName);
 
   const services: Services = {
@@ -56,6 +57,6 @@ export async function loadDevelopmentServices(
     await setSwitches({ isResetPending: false });
   }
   if (getSwitch('onboarding') === 'skip') await skipOnboarding(services);
-  await seedJournal(services, getSwitch('journal'));
+  await seedJournal(services, journal);
   return { ...services, database: addStorageFaults(services.database) };
 }

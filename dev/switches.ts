@@ -7,6 +7,8 @@ const STORAGE_KEY = 'development/switches';
 /** Each switch with its values. The first value is the default. */
 export const SWITCH_OPTIONS = {
   journal: ['sample', 'empty', 'large'],
+  /** The memory count of the `large` journal. The default is one for every day of ten years. */
+  largeSize: ['3653', '100', '10000', '100000'],
   onboarding: ['show', 'skip'],
   premium: ['none', 'weekly', 'yearly', 'lifetime', 'lapsed'],
   offers: ['available', 'slow', 'failed', 'unavailable'],

@@ -5,7 +5,7 @@ import type { Services } from '@/services/types';
 import type { Photo } from '@/types/journal';
 import { getLocalDate } from '@/utils/dates';
 
-import type { Switches } from '../switches';
+import { getSwitch, type Switches } from '../switches';
 import { buildSyncFields } from './buildMemory';
 import { buildSampleMemories } from './buildSampleMemories';
 import { generateMemories } from './generateMemories';
@@ -38,7 +38,7 @@ export async function seedJournal(services: Services, journal: Switches['journal
     journal === 'sample'
       ? buildSampleMemories(today, photos)
       : generateMemories({
-          count: TEN_YEARS_IN_DAYS,
+          count: Number(getSwitch('largeSize')),
           dayCount: TEN_YEARS_IN_DAYS,
           today,
           noteLength: 200,

@@ -1,2 +1,0 @@
-// React's development build captures a stack trace for every element, and Jest's limit is 100 frames.
-Error.stackTraceLimit = 12;
