@@ -139,6 +139,16 @@ test('an event links to its source', async () => {
   expect(services.links.openUrl).toHaveBeenCalledWith('https://en.wikipedia.org/wiki/Apollo_11');
 });
 
+test('the memory of an added event links to its source', async () => {
+  const { services } = await renderApplication({ path: 'day/07-20' });
+  await pressFirst('button', 'Add to my calendar');
+  await pressButton('Added');
+
+  await pressButton('Read the source');
+
+  expect(services.links.openUrl).toHaveBeenCalledWith('https://en.wikipedia.org/wiki/Apollo_11');
+});
+
 test('a disabled category hides its events', async () => {
   await renderApplication({
     path: 'day/07-20',

@@ -80,6 +80,13 @@ test('world event settings and categories', async ({ page }) => {
   await captureScreenshots(page, 'categories-form-failed');
 });
 
+test('categories that cannot be read', async ({ page }) => {
+  await openPreview(page, '/settings', { journal: 'empty', storage: 'failing' });
+  await clickButton(page, 'Categories');
+  await expect(page.getByText('Your categories didn’t load')).toBeVisible();
+  await captureScreenshots(page, 'categories-error');
+});
+
 test.describe('in German', () => {
   test.use({ locale: 'de-FR' });
 

@@ -20,13 +20,22 @@ export function CustomCategoryRow({ category }: { category: Category }): ReactNo
         leading={<ColorDot color={category.colour} size={20} />}
         onPress={() => setVisibleSheet('edit')}
         trailing={
-          <IconButton
-            icon="trash-2"
-            variant="plain"
-            tone="secondary"
-            label={t('delete.label', { name: category.name })}
-            onPress={() => setVisibleSheet('delete')}
-          />
+          <>
+            <IconButton
+              icon="edit-2"
+              variant="plain"
+              tone="secondary"
+              label={t('editLabel', { name: category.name })}
+              onPress={() => setVisibleSheet('edit')}
+            />
+            <IconButton
+              icon="trash-2"
+              variant="plain"
+              tone="secondary"
+              label={t('delete.label', { name: category.name })}
+              onPress={() => setVisibleSheet('delete')}
+            />
+          </>
         }
       />
       <CategoryFormSheet category={category} isVisible={visibleSheet === 'edit'} onClose={closeSheet} />

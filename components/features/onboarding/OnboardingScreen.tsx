@@ -16,7 +16,7 @@ import { useStepPager } from './useStepPager';
 export function OnboardingScreen(): ReactNode {
   const { t } = useTranslation(['onboarding', 'common', 'ui']);
   const dispatch = useAppDispatch();
-  const { stepIndex, pageWidth, showStep, scrollViewProps } = useStepPager();
+  const { stepIndex, pageSize, showStep, scrollViewProps } = useStepPager();
   const isLastStep = stepIndex === ONBOARDING_STEPS.length - 1;
 
   function completeOnboarding(): void {
@@ -39,7 +39,7 @@ export function OnboardingScreen(): ReactNode {
       </View>
       <ScrollView {...scrollViewProps} style={styles.fill}>
         {ONBOARDING_STEPS.map((step, index) => (
-          <View key={step} aria-hidden={index !== stepIndex} style={{ width: pageWidth }}>
+          <View key={step} aria-hidden={index !== stepIndex} style={pageSize}>
             <ScrollView
               alwaysBounceVertical={false}
               keyboardShouldPersistTaps="handled"

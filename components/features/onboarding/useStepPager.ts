@@ -10,7 +10,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 interface StepPager {
   stepIndex: number;
-  pageWidth: number;
+  pageSize: { width: number; height?: number };
   showStep(stepIndex: number): void;
   scrollViewProps: ScrollViewProps & { ref: Ref<ScrollView> };
 }
@@ -19,19 +19,19 @@ interface StepPager {
 export function useStepPager(): StepPager {
   const windowWidth = useWindowDimensions().width;
   const isMotionReduced = useReducedMotion();
-  const [pageWidth, setPageWidth] = useState(windowWidth);
+  const [{ width, height }, setPageSize] = useState<StepPager['pageSize']>({ width: windowWidth });
   const [stepIndex, setStepIndex] = useState(0);
   const scrollViewRef = useRef<ScrollView>(null);
   const nearestIndexRef = useRef(0);
 
   function showStep(index: number): void {
     setStepIndex(index);
-    scrollViewRef.current?.scrollTo({ x: index * pageWidth, animated: !isMotionReduced });
+    scrollViewRef.current?.scrollTo({ x: index * width, animated: !isMotionReduced });
   }
 
   function handleScroll(offset: number): void {
     // The first half of an animated scroll is still nearest to the previous step, and must not select it again.
-    const nearestIndex = Math.round(offset / pageWidth);
+    const nearestIndex = Math.round(offset / width);
     if (nearestIndex !== nearestIndexRef.current) setStepIndex(nearestIndex);
     nearestIndexRef.current = nearestIndex;
   }
@@ -49,7 +49,7 @@ export function useStepPager(): StepPager {
 
   return {
     stepIndex,
-    pageWidth,
+    pageSize: { width, height },
     showStep,
     scrollViewProps: {
       ref: scrollViewRef,
@@ -61,7 +61,7 @@ export function useStepPager(): StepPager {
       // Otherwise this view takes the first tap on a sheet's list while the keyboard is open.
       keyboardShouldPersistTaps: 'handled',
       scrollEventThrottle: 16,
-      onLayout: ({ nativeEvent }) => setPageWidth(nativeEvent.layout.width),
+      onLayout: ({ nativeEvent }) => setPageSize(nativeEvent.layout),
       onScroll: ({ nativeEvent }) => handleScroll(nativeEvent.contentOffset.x),
     },
   };
