@@ -1,4 +1,4 @@
-import { normalizeSearchText } from '@/utils/search/matching';
+import { parseSearchTerms } from '@/utils/search/matching';
 
 import type { Database, SqlExecutor, SqlValue } from './types';
 
@@ -12,6 +12,7 @@ async function hasStaleEntries(executor: SqlExecutor): Promise<boolean> {
   return (await executor.getAllAsync('SELECT 1 FROM staleSearchEntries LIMIT 1', [])).length > 0;
 }
 
+/** An entry holds each word once: no search term contains white space, and less text scans faster. */
 async function indexStaleChunk(transaction: SqlExecutor): Promise<void> {
   const rows = await transaction.getAllAsync<EntryRow>(
     `SELECT date, memories.id AS memoryId, kind, categoryId, photos != '[]' AS hasPhoto,
@@ -29,7 +30,7 @@ async function indexStaleChunk(transaction: SqlExecutor): Promise<void> {
       `INSERT OR REPLACE INTO searchEntries (${ENTRY_COLUMNS.join()}) VALUES ${rows.map(() => rowPlaceholders).join()}`,
       rows.flatMap((row) =>
         ENTRY_COLUMNS.map((column) =>
-          column === 'text' ? normalizeSearchText(row.text) : (row[column] ?? null),
+          column === 'text' ? parseSearchTerms(row.text).join(' ') : (row[column] ?? null),
         ),
       ),
     );

@@ -11,6 +11,15 @@ import type { Database, SqlExecutor, SqlValue } from './types';
 export const SEARCH_PAGE_SIZE = 30;
 
 const GLOB_METACHARACTERS = /[*?[]/g;
+/** The most frequent letters of the supported languages, in ascending order. */
+const FREQUENT_LETTERS = 'cudlhrosniate';
+
+/** GLOB stops at each occurrence of a pattern's first character, so a suffix that starts rarer rejects a row sooner. */
+function getRarestSuffix(term: string): string {
+  const characters = Array.from(term);
+  const ranks = characters.map((character) => FREQUENT_LETTERS.indexOf(character));
+  return characters.slice(ranks.indexOf(Math.min(...ranks))).join('');
+}
 
 function buildWhereClause(
   { terms, categoryId, year, hasPhoto, hasSong, hasPlace }: SearchCriteria,
@@ -29,7 +38,9 @@ function buildWhereClause(
   if (hasPhoto) addCondition('hasPhoto');
   if (hasSong) addCondition('hasSong');
   if (hasPlace) addCondition('hasPlace');
-  for (const term of terms) addCondition('text GLOB ?', `*${term.replace(GLOB_METACHARACTERS, '[$&]')}*`);
+  for (const substring of new Set([...terms.map(getRarestSuffix), ...terms])) {
+    addCondition('text GLOB ?', `*${substring.replace(GLOB_METACHARACTERS, '[$&]')}*`);
+  }
   return { sql: `WHERE ${conditions.join(' AND ')}`, parameters };
 }
 

@@ -160,7 +160,7 @@ test('turning the lock on without a passcode explains what to do', async () => {
 
 test('the chosen timeout applies to the next absence', async () => {
   const services = await launchWithLock('succeeded', { path: 'settings' });
-  await pressButton('Lock when I leave');
+  await pressButton('Auto-lock');
   await fireEvent.press(screen.getByRole('radio', { name: 'After 5 minutes' }));
 
   await lockAgain(services);

@@ -3,7 +3,7 @@ import { expect, openPreview, setPageVisibility, setSwitches, test } from '@/tes
 test('the keyboard reaches nothing behind the lock', async ({ page }) => {
   await openPreview(page, '/settings');
   await page.getByRole('switch', { name: 'App lock' }).click();
-  await page.getByRole('button', { name: 'Lock when I leave' }).waitFor();
+  await page.getByRole('button', { name: 'Auto-lock' }).waitFor();
   await setSwitches(page, { authentication: 'cancel' });
   await setPageVisibility(page, 'hidden');
   await setPageVisibility(page, 'visible');

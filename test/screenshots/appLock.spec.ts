@@ -12,7 +12,7 @@ test('App lock', async ({ page }) => {
 
   await setSwitches(page, { authentication: 'succeed' });
   await lockSwitch.click();
-  await page.getByRole('button', { name: 'Lock when I leave' }).click();
+  await page.getByRole('button', { name: 'Auto-lock' }).click();
   await captureScreenshots(page, 'app-lock-timeout');
   await page.getByRole('radio', { name: 'Immediately' }).click();
 

@@ -19,6 +19,10 @@ test('Search', async ({ page }) => {
   await expect(page.getByTestId('search-match').first()).toBeVisible();
   await captureScreenshots(page, 'search-results');
 
+  await searchField.fill('the');
+  await expect(page.getByText('Spread across the year')).toBeVisible();
+  await captureScreenshots(page, 'search-many-results');
+
   await searchField.fill('hydra');
   await page.getByRole('checkbox', { name: 'Photo' }).click();
   await expect(page.getByText('The last ferry to Hydra').last()).toBeVisible();

@@ -11,13 +11,13 @@ export interface TextSegment {
   isMatch: boolean;
 }
 
-/** The form in which the search index stores text. A change needs a migration that marks every entry stale. */
-export function normalizeSearchText(text: string): string {
+function normalizeSearchText(text: string): string {
   return normalizeForSearch(text).replaceAll(EMOJI_VARIATION_SELECTOR, '');
 }
 
-export function parseSearchTerms(query: string): string[] {
-  return [...new Set(normalizeSearchText(sanitizeText(query)).split(/\s+/))].filter(Boolean);
+/** Returns the distinct normalized words. The index stores these, so a change needs a migration that marks it stale. */
+export function parseSearchTerms(text: string): string[] {
+  return [...new Set(normalizeSearchText(sanitizeText(text)).split(/\s+/))].filter(Boolean);
 }
 
 export function containsAnyTerm(text: string, terms: string[]): boolean {

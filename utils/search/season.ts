@@ -15,6 +15,8 @@ export interface MatchSeason {
   /** The day with the most matches in the month with the most matches. */
   peakMonthDay: MonthDay;
   matchCount: number;
+  /** The matches on each day that has any, summed over the years. */
+  dayCounts: ReadonlyMap<MonthDay, number>;
 }
 
 function getMonthIndex(monthDay: MonthDay): number {
@@ -46,7 +48,13 @@ export function getMatchSeason(dateCounts: readonly DialDateCount[]): MatchSeaso
     [...dayCounts.keys()].filter((monthDay) => getMonthIndex(monthDay) === peakMonthIndex),
     (monthDay) => dayCounts.get(monthDay)!,
   );
-  const peak = { firstMonthIndex: peakMonthIndex, lastMonthIndex: peakMonthIndex, peakMonthDay, matchCount };
+  const peak = {
+    firstMonthIndex: peakMonthIndex,
+    lastMonthIndex: peakMonthIndex,
+    peakMonthDay,
+    matchCount,
+    dayCounts,
+  };
   const peakShare = countMatches(peakMonthIndex, 1) / matchCount;
   if (dayCounts.size === 1) return { ...peak, kind: 'singleDay' };
   if (peakShare === 1) return { ...peak, kind: 'singleMonth' };

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmationSheet } from '@/components/layout/ConfirmationSheet';
@@ -32,7 +32,7 @@ export function RecentlyDeletedScreen(): ReactNode {
   const showConfirmation = (memoryIds: string[]): void => setConfirmation({ isVisible: true, memoryIds });
   const hideConfirmation = (): void => setConfirmation({ ...confirmation, isVisible: false });
 
-  function renderPlaceholder(): ReactNode {
+  function renderPlaceholder(): ReactElement | null {
     if (isError) {
       return (
         <ErrorState title={t('errorTitle')} message={t('memory:detail.errorMessage')} onAction={refetch} />
@@ -58,7 +58,7 @@ export function RecentlyDeletedScreen(): ReactNode {
       data={memories}
       extraData={now}
       keyExtractor={(memory) => memory.id}
-      ListEmptyComponent={<>{renderPlaceholder()}</>}
+      ListEmptyComponent={renderPlaceholder()}
       ListFooterComponent={OrphanedConflicts}
       renderItem={({ item: memory }) => (
         <DeletedMemoryCard

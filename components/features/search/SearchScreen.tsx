@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -14,7 +14,7 @@ import { spacing } from '@/constants/theme';
 import { useBottomClearance } from '@/hooks/useBottomClearance';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useSearchMemoriesInfiniteQuery } from '@/store/api/searchEndpoints';
-import type { SearchFilters } from '@/types/search';
+import type { SearchFilters, SearchResult } from '@/types/search';
 import { parseSearchTerms } from '@/utils/search/matching';
 
 import { FilterChips } from './FilterChips';
@@ -37,7 +37,9 @@ export function SearchScreen(): ReactNode {
   const bottomClearance = useBottomClearance();
   const [query, setQuery] = useState('');
   const [filters, setFilters] = useState(NO_FILTERS);
-  const terms = parseSearchTerms(useDebouncedValue(query, TYPING_DEBOUNCE_MS));
+  const listRef = useRef<FlatList<SearchResult>>(null);
+  const debouncedQuery = useDebouncedValue(query, TYPING_DEBOUNCE_MS);
+  const terms = parseSearchTerms(debouncedQuery);
   const hasFilters = Object.values(filters).some(Boolean);
   const hasCriteria = terms.length > 0 || hasFilters;
 
@@ -50,7 +52,11 @@ export function SearchScreen(): ReactNode {
   const results = useMemo(() => pages?.flatMap((page) => page.results) ?? [], [pages]);
   const shownCriteria = pages?.[0]?.criteria;
 
-  function renderPlaceholder(): ReactNode {
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [debouncedQuery, filters]);
+
+  function renderPlaceholder(): ReactElement {
     if (!hasCriteria)
       return <EmptyState illustration="search" title={t('start.title')} message={t('start.message')} />;
     if (isError) {
@@ -86,6 +92,7 @@ export function SearchScreen(): ReactNode {
       <FilterChips filters={filters} onChange={setFilters} />
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <FlatList
+          ref={listRef}
           testID="search-results"
           data={results}
           keyExtractor={(result) => result.memory.id}
@@ -93,7 +100,7 @@ export function SearchScreen(): ReactNode {
           ListHeaderComponent={
             shownCriteria && results.length > 0 ? <SeasonCard criteria={shownCriteria} /> : null
           }
-          ListEmptyComponent={<>{renderPlaceholder()}</>}
+          ListEmptyComponent={renderPlaceholder()}
           onEndReached={() => hasNextPage && !isFetching && void fetchNextPage()}
           keyboardDismissMode="on-drag"
           keyboardShouldPersistTaps="handled"

@@ -14,6 +14,8 @@ import type { SearchCriteria } from '@/types/search';
 import { getMonthDay, getYear } from '@/utils/dates';
 import { getMatchSeason, type MatchSeason } from '@/utils/search/season';
 
+import { MatchSpokes } from './MatchSpokes';
+
 const DIAL_SIZE = 152;
 const SHORT_WINDOW_DIAL_SIZE = 124;
 
@@ -55,11 +57,14 @@ export function SeasonCard({ criteria }: { criteria: SearchCriteria }): ReactNod
 
   return (
     <Card variant="enamel" borderRadius={radii.group} style={styles.card}>
-      <StaticDial
-        size={dialSize}
-        dateCounts={dateCounts}
-        monthDay={season?.peakMonthDay ?? getMonthDay(today)}
-      />
+      <View aria-hidden>
+        <StaticDial
+          size={dialSize}
+          dateCounts={undefined}
+          monthDay={season?.peakMonthDay ?? getMonthDay(today)}
+        />
+        {season && <MatchSpokes dayCounts={season.dayCounts} monthDay={season.peakMonthDay} />}
+      </View>
       {season && dateCounts && (
         <SeasonText
           season={season}
