@@ -61,9 +61,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    padding: spacing.screen,
+    paddingVertical: spacing.screen,
+    paddingHorizontal: spacing.sm,
   },
-  compact: { padding: spacing.sm },
+  compact: { paddingVertical: spacing.sm },
   message: { maxWidth: 320 },
   action: { marginTop: spacing.lg, minWidth: 180 },
 });

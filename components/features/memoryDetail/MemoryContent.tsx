@@ -19,9 +19,11 @@ import type { MemoryDetails } from '@/types/journal';
 import { getMonthDay } from '@/utils/dates';
 
 import { ConflictNotice } from './ConflictNotice';
-import { DateHeading } from './DateHeading';
+import { JournalPage } from './JournalPage';
 import { PhotoCarousel } from './PhotoCarousel';
 import { PlaceMiniMap } from './PlaceMiniMap';
+
+const LONG_TITLE_LENGTH = 50;
 
 export function MemoryContent({ memory }: { memory: MemoryDetails }): ReactNode {
   const { t } = useTranslation('memory');
@@ -31,31 +33,42 @@ export function MemoryContent({ memory }: { memory: MemoryDetails }): ReactNode 
   const { date, title, note, photos, category, song, place, isMuted } = memory;
   const monthDay = getMonthDay(date);
 
+  const hasPhotos = photos.length > 0;
+  const story = (
+    <View style={styles.story}>
+      <View style={styles.labels}>
+        <YearsAgoBadge date={date} />
+        {memory.kind === 'event' && <IconLabel icon="globe" label={t('worldEvent')} />}
+        {category && <CategoryLabel category={category} />}
+      </View>
+      {title !== '' && (
+        <Text
+          role="heading"
+          variant={title.length > LONG_TITLE_LENGTH ? 'heading' : 'memoryTitle'}
+          selectable
+        >
+          {title}
+        </Text>
+      )}
+      {note !== '' && <NoteText note={note} />}
+    </View>
+  );
+
   return (
     <View style={styles.content}>
       <ConflictNotice memoryId={memory.id} />
-      {photos.length > 0 ? (
-        // A new photo list starts again at its first photo.
-        <PhotoCarousel key={photos.map((photo) => photo.id).join()} photos={photos} date={date} />
+      {hasPhotos ? (
+        <>
+          {/* A new photo list starts again at its first photo. */}
+          <PhotoCarousel key={photos.map((photo) => photo.id).join()} photos={photos} date={date} />
+          {story}
+        </>
       ) : (
-        <DateHeading date={date} />
+        <JournalPage date={date}>{story}</JournalPage>
       )}
-      <View style={styles.story}>
-        <View style={styles.labels}>
-          <YearsAgoBadge date={date} />
-          {memory.kind === 'event' && <IconLabel icon="globe" label={t('worldEvent')} />}
-          {category && <CategoryLabel category={category} />}
-        </View>
-        {title !== '' && (
-          <Text role="heading" variant="memoryTitle" selectable>
-            {title}
-          </Text>
-        )}
-        {note !== '' && <NoteText note={note} />}
-      </View>
       {song && <SongRow song={song} />}
       {place && <PlaceMiniMap place={place} />}
-      <View style={styles.spacer} />
+      {hasPhotos && <View style={styles.spacer} />}
       <SectionGroup>
         {memory.sourceEventId !== null && <EventSourceRow eventId={memory.sourceEventId} />}
         <SectionRow

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -11,6 +11,7 @@ import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { LoadingState } from '@/components/ui/LoadingState';
+import { Separator } from '@/components/ui/Separator';
 import { spacing } from '@/constants/theme';
 import { useMemoryTitle } from '@/hooks/useMemoryTitle';
 import { useGetMutedMemoriesQuery } from '@/store/api/mutedMemoryEndpoints';
@@ -22,7 +23,7 @@ export function MutedMemoriesScreen(): ReactNode {
   const setMemoryMuted = useMemoryMuting();
   const { data: memories, isError, refetch } = useGetMutedMemoriesQuery();
 
-  function renderPlaceholder(): ReactNode {
+  function renderPlaceholder(): ReactElement {
     if (isError)
       return (
         <ErrorState
@@ -44,25 +45,27 @@ export function MutedMemoriesScreen(): ReactNode {
   return (
     <ListScreen
       title={t('muted.title')}
-      subtitle={memories?.length ? t('muted.subtitle') : undefined}
+      header={
+        memories?.length ? <EmptyState isCompact illustration="muted" message={t('muted.subtitle')} /> : null
+      }
       onBack={navigation.goBack}
       data={memories}
       keyExtractor={(memory) => memory.id}
-      ListEmptyComponent={<>{renderPlaceholder()}</>}
+      ListEmptyComponent={renderPlaceholder()}
       renderItem={({ item: memory }) => (
         <Card style={styles.card}>
           <MemoryRow
             memory={memory}
             onPress={() => navigation.navigate('MemoryDetail', { memoryId: memory.id })}
-            trailing={
-              <Button
-                variant="text"
-                label={t('muted.unmute')}
-                aria-label={t('muted.unmuteMemory', { title: getMemoryTitle(memory) })}
-                onPress={() => void setMemoryMuted(memory.id, false)}
-                style={styles.button}
-              />
-            }
+          />
+          <Separator />
+          <Button
+            variant="text"
+            label={t('muted.unmute')}
+            aria-label={t('muted.unmuteMemory', { title: getMemoryTitle(memory) })}
+            onPress={() => void setMemoryMuted(memory.id, false)}
+            icon="rotate-ccw"
+            style={styles.button}
           />
         </Card>
       )}
@@ -71,6 +74,6 @@ export function MutedMemoriesScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { marginBottom: spacing.md, paddingVertical: spacing.sm, paddingRight: spacing.xs },
-  button: { maxWidth: '42%' },
+  card: { marginBottom: spacing.md, gap: spacing.xs, paddingTop: spacing.sm, paddingBottom: spacing.xs },
+  button: { alignSelf: 'flex-end', marginRight: -spacing.sm },
 });

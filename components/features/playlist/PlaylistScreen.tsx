@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListScreen } from '@/components/layout/ListScreen';
@@ -31,7 +31,7 @@ export function PlaylistScreen(): ReactNode {
     return t('playlist.summary', { count: entries.length, years });
   }
 
-  function renderEmptyList(): ReactNode {
+  function renderEmptyList(): ReactElement {
     if (isLoading) return <LoadingState />;
     if (isError) {
       return (
@@ -48,6 +48,7 @@ export function PlaylistScreen(): ReactNode {
         title={t('playlist.empty.title')}
         message={t('playlist.empty.message')}
         actionLabel={t('common:actions.addMemory')}
+        actionIcon="music"
         onAction={() => navigation.navigate('Editor')}
       />
     );
@@ -65,7 +66,7 @@ export function PlaylistScreen(): ReactNode {
       data={entries}
       keyExtractor={(entry) => entry.song.id}
       contentContainerStyle={{ flexGrow: 1 }}
-      ListEmptyComponent={<>{renderEmptyList()}</>}
+      ListEmptyComponent={renderEmptyList()}
       header={
         entries.length > 0 && (
           <>

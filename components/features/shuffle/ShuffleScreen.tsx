@@ -54,6 +54,7 @@ export function ShuffleScreen(): ReactNode {
       <ScrollScreen title={t('title')}>
         <EmptyState
           illustration="shuffle"
+          title={t('empty.title')}
           message={t('empty.message')}
           actionLabel={t('empty.action')}
           actionIcon="plus"

@@ -15,6 +15,8 @@ import { useMemoryTitle } from '@/hooks/useMemoryTitle';
 import { ThemeProvider } from '@/hooks/useTheme';
 import type { MemorySummary } from '@/types/journal';
 
+import { SleeveLabel } from './SleeveLabel';
+
 /** The fraction of the record that shows above the letter. */
 const VISIBLE_RECORD_FRACTION = 0.56;
 
@@ -59,10 +61,10 @@ export function TextMemory({ memory, onOpen }: TextMemoryProps): ReactNode {
             )}
           </View>
           <View style={styles.labels}>
-            {song && <IconLabel icon="music" label={[song.title, song.artist].filter(Boolean).join(' · ')} />}
             {category && <CategoryLabel category={category} />}
             {place && <IconLabel icon="map-pin" label={place.name} />}
           </View>
+          {song && <SleeveLabel song={song} />}
         </Card>
       </View>
     </ThemeProvider>

@@ -1,16 +1,16 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { OptionSheet } from '@/components/layout/OptionSheet';
+import { Sheet } from '@/components/layout/Sheet';
 import { SectionRow } from '@/components/ui/SectionRow';
+import { spacing } from '@/constants/theme';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { settingsChanged } from '@/store/slices/settings/settingsSlice';
 
-const APPEARANCES = [
-  { value: 'system', icon: 'smartphone' },
-  { value: 'light', icon: 'sun' },
-  { value: 'dark', icon: 'moon' },
-] as const;
+import { AppearanceOption } from './AppearanceOption';
+
+const APPEARANCES = ['system', 'light', 'dark'] as const;
 
 export function AppearanceRow(): ReactNode {
   const { t } = useTranslation('settings');
@@ -26,14 +26,27 @@ export function AppearanceRow(): ReactNode {
         value={t(`appearance.${appearance}`)}
         onPress={() => setIsSheetVisible(true)}
       />
-      <OptionSheet
+      <Sheet
         isVisible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}
         title={t('appearance.title')}
-        options={APPEARANCES.map((option) => ({ ...option, label: t(`appearance.${option.value}`) }))}
-        selectedValue={appearance}
-        onSelect={(value) => dispatch(settingsChanged({ appearance: value }))}
-      />
+      >
+        <View role="radiogroup" style={styles.options}>
+          {APPEARANCES.map((value) => (
+            <AppearanceOption
+              key={value}
+              appearance={value}
+              label={t(`appearance.${value}`)}
+              isSelected={value === appearance}
+              onPress={() => dispatch(settingsChanged({ appearance: value }))}
+            />
+          ))}
+        </View>
+      </Sheet>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  options: { flexDirection: 'row', gap: spacing.sm },
+});

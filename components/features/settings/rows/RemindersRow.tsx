@@ -14,6 +14,7 @@ import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { enableReminders } from '@/store/slices/reminders/reminderPermission';
 import { settingsChanged } from '@/store/slices/settings/settingsSlice';
 
+import { ReminderPreview } from './ReminderPreview';
 import { ReminderTimeSheet } from './ReminderTimeSheet';
 
 export function RemindersRow(): ReactNode {
@@ -85,7 +86,9 @@ export function RemindersRow(): ReactNode {
         confirmLabel={t('common:actions.openSettings')}
         cancelLabel={t('denied.dismiss')}
         onConfirm={openSystemSettings}
-      />
+      >
+        <ReminderPreview timeLabel={formatTime(reminderTime)} />
+      </ConfirmationSheet>
     </>
   );
 }
