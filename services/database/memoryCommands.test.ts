@@ -8,7 +8,7 @@ import {
 } from '@/test/factories';
 import { createTestDatabase } from '@/test/fakes/createTestDatabase';
 
-import { deleteMemory, restoreMemory, saveMemory } from './memoryCommands';
+import { deleteMemory, restoreMemory, saveMemory, setMemoryMuted } from './memoryCommands';
 import { getMemory } from './memoryQueries';
 import { memoryTable, songTable } from './tables';
 
@@ -126,3 +126,21 @@ describe('deletion', () => {
     expect(await runCommand(restoreMemory, memory.id)).toBe('limitReached');
   });
 });
+
+test.each(['first', 'second'])(
+  'muting the %s part of an imported entry mutes that entry alone',
+  async (memoryId) => {
+    await memoryTable.upsert(database, [
+      buildMemory({ id: 'first' }),
+      buildMemory({ id: 'second', continuationOfId: 'first' }),
+      buildMemory({ id: 'unrelated' }),
+    ]);
+
+    await setMemoryMuted(database, buildWriteContext(), memoryId, true);
+
+    expect(await memoryTable.select(database, 'WHERE isMuted ORDER BY id')).toMatchObject([
+      { id: 'first' },
+      { id: 'second' },
+    ]);
+  },
+);

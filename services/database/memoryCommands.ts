@@ -95,6 +95,7 @@ export async function saveMemory(
   return 'saved';
 }
 
+/** Applies to every part of an imported entry that was split into several memories. */
 export async function setMemoryMuted(
   transaction: SqlExecutor,
   context: WriteContext,
@@ -102,8 +103,16 @@ export async function setMemoryMuted(
   isMuted: boolean,
 ): Promise<void> {
   const stored = await memoryTable.getById(transaction, memoryId);
-  if (!stored || stored.deletedAt !== null || stored.isMuted === isMuted) return;
-  await memoryTable.upsert(transaction, [{ ...stored, ...createVersion(context, stored), isMuted }]);
+  if (!stored || stored.deletedAt !== null) return;
+  const parts = await memoryTable.select(
+    transaction,
+    'WHERE date = ? AND deletedAt IS NULL AND coalesce(continuationOfId, id) = ? AND isMuted != ?',
+    [stored.date, stored.continuationOfId ?? stored.id, Number(isMuted)],
+  );
+  await memoryTable.upsert(
+    transaction,
+    parts.map((part) => ({ ...part, ...createVersion(context, part), isMuted })),
+  );
 }
 
 /** Moves a memory, with its text and photos, to Recently Deleted. */
