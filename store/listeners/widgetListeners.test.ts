@@ -8,6 +8,7 @@ import { getCurrentTile } from '@/utils/widgetEntries';
 
 import { writeJournal } from '../journalWrites';
 import { settingsChanged } from '../slices/settings/settingsSlice';
+import { jobFinished, jobProgressed } from '../slices/sync/syncSlice';
 
 const FERRY = buildMemory({
   id: 'ferry',
@@ -123,6 +124,17 @@ test('drops a memory when it is muted', async () => {
   await flushBackgroundWork();
 
   expect(getTiles()).toMatchObject([{ kind: 'empty' }]);
+});
+
+test('publishes again when sync has downloaded a photo', async () => {
+  const { store, services } = await startWidgets();
+  const previousEntries = services.widgets.getEntries();
+
+  store.dispatch(jobProgressed({ jobName: 'downloads', photoId: FERRY.photos[0].id }));
+  store.dispatch(jobFinished({ jobName: 'downloads', failure: null }));
+  await flushBackgroundWork();
+
+  expect(services.widgets.getEntries()).not.toBe(previousEntries);
 });
 
 test('holds only the private tile while the app lock is on', async () => {

@@ -1,4 +1,4 @@
-import { isAnyOf } from '@reduxjs/toolkit';
+import { isAnyOf, type UnknownAction } from '@reduxjs/toolkit';
 
 import { getWidgetMemories } from '@/services/database/widgetQueries';
 import { coalesceRuns } from '@/utils/coalesceRuns';
@@ -7,8 +7,9 @@ import { buildWidgetEntries, WIDGET_DAY_COUNT } from '@/utils/widgetEntries';
 
 import { applicationResumed, applicationStarted, journalChanged } from '../actions';
 import { entitlementChanged } from '../slices/entitlement/entitlementSlice';
+import { jobFinished } from '../slices/sync/syncSlice';
 import { todayChanged } from '../slices/today/todaySlice';
-import type { AppDispatch, AppThunk, StartListening } from '../types';
+import type { AppDispatch, AppThunk, RootState, StartListening } from '../types';
 
 const isRefreshTrigger = isAnyOf(
   applicationStarted,
@@ -17,6 +18,15 @@ const isRefreshTrigger = isAnyOf(
   todayChanged,
   entitlementChanged,
 );
+
+/** A synced memory's photo arrives after its `journalChanged`. */
+function hasDownloadedPhotos(action: UnknownAction, previousState: RootState): boolean {
+  return (
+    jobFinished.match(action) &&
+    action.payload.jobName === 'downloads' &&
+    previousState.sync.jobs.downloads.completedCount > 0
+  );
+}
 
 function refreshWidgets(): AppThunk<Promise<void>> {
   return async (_dispatch, getState, { clock, database, photos, widgets }) => {
@@ -38,7 +48,9 @@ export function registerWidgetListeners(startListening: StartListening): void {
 
   startListening({
     predicate: (action, state, previousState) =>
-      isRefreshTrigger(action) || state.settings.appLockEnabled !== previousState.settings.appLockEnabled,
+      isRefreshTrigger(action) ||
+      hasDownloadedPhotos(action, previousState) ||
+      state.settings.appLockEnabled !== previousState.settings.appLockEnabled,
     effect: (_action, { dispatch }) => requestRefresh(dispatch),
   });
 }
