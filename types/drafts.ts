@@ -1,5 +1,5 @@
 import type { LocalDate } from './dates';
-import type { MemoryDetails, MemoryInput, Photo } from './journal';
+import type { Memory, MemoryDetails, MemoryInput, Photo } from './journal';
 
 export interface DraftPhoto extends Photo {
   /** The camera's local date, kept until the user accepts or declines it as the memory's date. */
@@ -12,9 +12,16 @@ export interface Omission {
   count: number;
 }
 
+/** What a memory held when the Editor opened it. */
+export interface DraftBase extends Pick<MemoryInput, 'song' | 'place'> {
+  content: Pick<Memory, 'date' | 'title' | 'note' | 'categoryId' | 'photos' | 'songId' | 'placeId'>;
+}
+
 /** Unsaved Editor content, which can exceed a memory's limits. `id` is the id of its memory. */
 export interface Draft extends MemoryInput {
   photos: DraftPhoto[];
+  /** The content of `baseVersion`, or null for a new memory. */
+  base: DraftBase | null;
   /** Shown until the user dismisses them. */
   omissions: Omission[];
 }

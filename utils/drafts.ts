@@ -18,14 +18,23 @@ export function createBlankDraft(id: string, date: LocalDate): Draft {
     categoryId: null,
     ...attachments,
     baseVersion: null,
+    base: null,
     omissions: [],
   };
 }
 
 export function createDraftFromMemory(memory: MemoryDetails): Draft {
-  const { id, date, title, note, categoryId, photos, song, place, changeId, ancestorIds } = memory;
-  const baseVersion = { changeId, ancestorIds };
-  return { id, date, title, note, categoryId, photos, song, place, baseVersion, omissions: [] };
+  const { id, date, title, note, categoryId, photos, songId, song, placeId, place } = memory;
+  const fields = { date, title, note, categoryId, photos };
+  return {
+    id,
+    ...fields,
+    song,
+    place,
+    baseVersion: { changeId: memory.changeId, ancestorIds: memory.ancestorIds },
+    base: { content: { ...fields, songId, placeId }, song, place },
+    omissions: [],
+  };
 }
 
 /** Returns `draft` in the form that memory rows display. */

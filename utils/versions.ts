@@ -1,6 +1,8 @@
 import { MAX_ANCESTOR_COUNT } from '@/constants/limits';
 import type { Timestamp } from '@/types/dates';
-import type { SyncFields, VersionHistory } from '@/types/journal';
+import type { Conflict, Memory, Stored, SyncFields, VersionHistory } from '@/types/journal';
+
+import { memorySchema } from './schemas';
 
 /** The time and the id source of one local write. */
 export interface WriteContext {
@@ -28,4 +30,10 @@ export function createVersion(
 
 export function createTombstoneVersion(context: WriteContext, stored: SyncFields): SyncFields {
   return { ...createVersion(context, stored), deletedAt: context.now };
+}
+
+/** Returns the record that keeps `replaced`. Its id is the one that the server would give it. */
+export function createConflict(context: WriteContext, replaced: Stored<Memory>): Stored<Conflict> {
+  const { id: memoryId, ...memory } = memorySchema.parse(replaced);
+  return { id: replaced.changeId, memoryId, memory, ...createVersion(context, null) };
 }

@@ -2,9 +2,9 @@ import { buildMemory, buildPhoto, buildWriteContext } from '@/test/factories';
 import { createTestDatabase } from '@/test/fakes/createTestDatabase';
 import { createBlankDraft, createDraftFromMemory } from '@/utils/drafts';
 
-import { commitDraft, getDrafts, loadSession, moveDraftIntoMemory, writeDraft } from './draftStorage';
+import { getDrafts, loadSession, moveDraftIntoMemory, writeDraft } from './draftStorage';
 import { deleteMemory } from './memoryCommands';
-import { getReferencedPhotoIds } from './memoryPurge';
+import { getReferencedPhotoIds, purgeMemories } from './memoryPurge';
 import { memoryTable } from './tables';
 
 const context = buildWriteContext();
@@ -26,21 +26,6 @@ test('a draft keeps its photo files referenced', async () => {
   expect(await getReferencedPhotoIds(database)).toContain(photo.id);
 });
 
-test('a draft that the free limit refuses is kept', async () => {
-  await writeDraft(database, newDraft, 1);
-
-  expect(await commitDraft(database, context, newDraft)).toBe('limitReached');
-  expect(await getDrafts(database)).toEqual([newDraft]);
-});
-
-test('a saved photo carries no capture date', async () => {
-  const photo = buildPhoto();
-
-  await commitDraft(database, context, { ...editDraft, photos: [{ ...photo, captureDate: '2019-01-01' }] });
-
-  expect((await memoryTable.getById(database, memory.id)).photos).toEqual([photo]);
-});
-
 test('a draft is not listed while its memory is in Recently Deleted', async () => {
   await writeDraft(database, editDraft, context.now - 1);
 
@@ -55,6 +40,18 @@ test('a draft written after its memory was deleted is listed', async () => {
   await writeDraft(database, editDraft, context.now + 1);
 
   expect(await getDrafts(database)).toEqual([editDraft]);
+});
+
+test.each([
+  ['erases a draft from before the deletion', context.now - 1, []],
+  ['keeps a draft from after the deletion', context.now + 1, [editDraft]],
+])('purging a memory %s', async (_description, writtenAt, expectedDrafts) => {
+  await writeDraft(database, editDraft, writtenAt);
+  await deleteMemory(database, context, memory.id);
+
+  await purgeMemories(database, context, [memory.id]);
+
+  expect(await getDrafts(database)).toEqual(expectedDrafts);
 });
 
 test('the add button does not resume changes to a stored memory', async () => {

@@ -1,9 +1,7 @@
 import type { LocalDate, Timestamp } from '@/types/dates';
 import type { Draft, EditorSession } from '@/types/drafts';
-import type { SaveOutcome } from '@/types/journal';
 import { createBlankDraft, createDraftFromMemory, findResumableDraft, mergeDrafts } from '@/utils/drafts';
 
-import { saveMemory, type JournalWriteContext } from './memoryCommands';
 import { getMemory } from './memoryQueries';
 import type { SqlExecutor, SqlValue } from './types';
 
@@ -67,17 +65,6 @@ export async function loadSession(
   if (resumable) return loadSessionById(executor, resumable.id);
   const draft = createBlankDraft(request.blankId, request.date ?? today);
   return { draft, memory: null, isDraftStored: false };
-}
-
-/** Saves `draft` as its memory and deletes the draft, unless the free limit refuses it. */
-export async function commitDraft(
-  transaction: SqlExecutor,
-  context: JournalWriteContext,
-  draft: Draft,
-): Promise<SaveOutcome> {
-  const outcome = await saveMemory(transaction, context, { ...draft, title: draft.title.trim() });
-  if (outcome !== 'limitReached') await deleteDraft(transaction, draft.id);
-  return outcome;
 }
 
 /** Moves the content of `source` into the draft of the memory `memoryId`. */

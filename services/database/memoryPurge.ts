@@ -1,7 +1,7 @@
 import type { Timestamp } from '@/types/dates';
-import { createTombstoneVersion, type WriteContext } from '@/utils/versions';
+import type { WriteContext } from '@/utils/versions';
 
-import { placeTable } from './tables';
+import { deleteUnusedCurrentPlaces } from './currentPlaces';
 import type { SqlExecutor } from './types';
 
 export async function getExpiredMemoryIds(executor: SqlExecutor, now: Timestamp): Promise<string[]> {
@@ -10,31 +10,6 @@ export async function getExpiredMemoryIds(executor: SqlExecutor, now: Timestamp)
     [now],
   );
   return rows.map((row) => row.id);
-}
-
-/** A current-location place records where the user was, so it does not outlive its last memory. */
-async function deleteUnusedCurrentPlaces(
-  transaction: SqlExecutor,
-  context: WriteContext,
-  placeIds: string[],
-): Promise<void> {
-  const places = await placeTable.select(
-    transaction,
-    `WHERE id IN (SELECT value FROM json_each(?)) AND source = 'current' AND deletedAt IS NULL
-     AND NOT EXISTS (SELECT 1 FROM memories WHERE placeId = places.id)`,
-    [JSON.stringify(placeIds)],
-  );
-  await placeTable.upsert(
-    transaction,
-    places.map((place) => ({
-      ...place,
-      ...createTombstoneVersion(context, place),
-      name: '',
-      region: '',
-      lat: 0,
-      lng: 0,
-    })),
-  );
 }
 
 /** Erases the content of memories in Recently Deleted. Each row stays as a tombstone, which may still have to sync. */
@@ -49,15 +24,16 @@ export async function purgeMemories(
     `SELECT DISTINCT placeId FROM memories WHERE ${condition} AND placeId IS NOT NULL`,
     parameters,
   );
+  // A draft that was written after the deletion is in the list of drafts, and stays there.
+  await transaction.runAsync(
+    `DELETE FROM drafts
+     WHERE EXISTS (SELECT 1 FROM memories WHERE id = drafts.id AND ${condition} AND deletedAt >= drafts.updatedAt)`,
+    parameters,
+  );
   await transaction.runAsync(
     `UPDATE memories SET title = '', note = '', photos = '[]', categoryId = NULL, songId = NULL, placeId = NULL,
                          retainedUntil = NULL
      WHERE ${condition}`,
-    parameters,
-  );
-  await transaction.runAsync(
-    `DELETE FROM drafts WHERE id IN (SELECT value FROM json_each(?))
-     AND id NOT IN (SELECT id FROM memories WHERE id = drafts.id AND deletedAt IS NULL)`,
     parameters,
   );
   await deleteUnusedCurrentPlaces(

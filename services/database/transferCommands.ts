@@ -3,7 +3,7 @@ import { memorySchema } from '@/utils/schemas';
 import type { EntryRecords } from '@/utils/transfer/buildEntryRecords';
 import type { Exported, ExportedRecords } from '@/utils/transfer/exportFormat';
 import { isNewerThanStored } from '@/utils/transfer/planImport';
-import { createVersion, type WriteContext } from '@/utils/versions';
+import { createConflict, createVersion, type WriteContext } from '@/utils/versions';
 
 import type { Table } from './defineTable';
 import { categoryTable, conflictTable, memoryTable, placeTable, songTable } from './tables';
@@ -74,10 +74,7 @@ export async function restoreMemories(
   const storedMemories = await memoryTable.getByIds(transaction, [...memoriesById.keys()]);
   const conflicts = storedMemories
     .filter((stored) => isConcurrentEdit(stored, memoriesById.get(stored.id)!))
-    .map((stored) => {
-      const { id: memoryId, ...memory } = memorySchema.parse(stored);
-      return { id: stored.changeId, memoryId, memory, ...createVersion(context, null) };
-    });
+    .map((stored) => createConflict(context, stored));
   await restoreConflicts(transaction, conflicts);
   await writeNewerRecords(transaction, memoryTable, memories);
 }

@@ -1,5 +1,5 @@
+import { commitDraft } from '@/services/database/draftCommit';
 import {
-  commitDraft,
   deleteDraft,
   getDrafts,
   loadSession,

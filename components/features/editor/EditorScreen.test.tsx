@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { BUILT_IN_CATEGORY_IDS } from '@/constants/builtInCategories';
+import { memoryTable } from '@/services/database/tables';
 import { buildCategory, buildMemory } from '@/test/factories';
 import { createFakeClock } from '@/test/fakes/createFakeClock';
 import {
@@ -33,6 +34,17 @@ describe('saving', () => {
     await saveMemory({ title: 'Hydra' });
 
     expect(await readDrafts(services)).toEqual([]);
+  });
+
+  test('without an edit keeps a version that synced while the Editor was open', async () => {
+    const memory = buildMemory({ note: 'Opened' });
+    const { services } = await renderEditorOf(memory);
+    await memoryTable.upsert(services.database, [{ ...memory, note: 'Remote', changeId: 'remote' }]);
+
+    await pressButton('Save');
+    await waitForEditorToClose();
+
+    expect(await readMemories(services)).toMatchObject([{ note: 'Remote', changeId: 'remote' }]);
   });
 
   test('is disabled while the memory is blank', async () => {

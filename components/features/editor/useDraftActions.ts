@@ -16,7 +16,7 @@ import {
 } from '@/store/api/draftEndpoints';
 import type { Draft } from '@/types/drafts';
 import type { MemoryDetails } from '@/types/journal';
-import { findDraftError, hasContent } from '@/utils/drafts';
+import { findDraftError, hasContent, hasUnsavedChanges } from '@/utils/drafts';
 import type { OperationError } from '@/utils/errors';
 
 import type { DraftController } from './useDraft';
@@ -69,6 +69,11 @@ export function useDraftActions(
 
       setFailure(null);
       Keyboard.dismiss();
+      // Committing unedited content would undo an edit that has synced since the Editor opened.
+      if (memory && !hasUnsavedChanges(draft, memory)) {
+        navigation.goBack();
+        return true;
+      }
       const { data: outcome, error } = await commit(draft);
       if (error) return reportWriteError(draft, error);
       if (outcome === 'limitReached') {
