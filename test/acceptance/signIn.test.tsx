@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import { getBinding, replaceBinding } from '@/services/sync/syncState';
 import { buildMemory } from '@/test/factories';
@@ -141,4 +142,16 @@ test('keeps the binding when the user declines a different account', async () =>
   expect(await screen.findByText('Your email')).toBeVisible();
   expect(await getBinding(services.database)).toEqual(OTHER_BINDING);
   expect(await services.tokenStore.getSession()).toBeNull();
+});
+
+test('the system’s Back returns to the previous step', async () => {
+  const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+  await openSignIn();
+  await requestCode();
+  await screen.findByText('Check your email');
+  const [, handleBackPress] = addBackListener.mock.lastCall;
+
+  await act(() => handleBackPress());
+
+  expect(screen.getByLabelText('Email address')).toHaveDisplayValue(TEST_EMAIL);
 });

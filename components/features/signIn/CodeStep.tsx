@@ -8,6 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/Toast';
 import { spacing } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useSyncAction } from '@/hooks/useSyncAction';
 import { useAppDispatch } from '@/store/hooks';
 import { startSession, verifyCode } from '@/store/slices/session/signIn';
@@ -38,6 +39,7 @@ export function CodeStep({ delivery, onBack, onCodeSent, onFinished }: CodeStepP
   const [code, setCode] = useState('');
   const [accountChange, setAccountChange] = useState<{ session: Session; previousBinding: SyncBinding }>();
   const { serverUrl, email, resendAt } = delivery;
+  useAnnouncement(failureMessage);
 
   async function completeSignIn(session: Session): Promise<void> {
     setAccountChange(undefined);
@@ -91,7 +93,7 @@ export function CodeStep({ delivery, onBack, onCodeSent, onFinished }: CodeStepP
           onChangeCode={changeCode}
         />
         {failureMessage && (
-          <View accessible role="alert" aria-live="polite" style={styles.error}>
+          <View accessible role="alert" style={styles.error}>
             <Icon name="alert-circle" size={16} tone="accent" />
             <Text variant="label" tone="accent" style={styles.errorText}>
               {failureMessage}

@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef, useState, type ReactNode } from 'react';
 
 import { Screen } from '@/components/layout/Screen';
 import { useServices } from '@/hooks/useServices';
@@ -15,12 +15,32 @@ import type { CodeDelivery } from './sendCode';
 type Step =
   { name: 'server' } | { name: 'email'; serverUrl: string } | { name: 'code'; delivery: CodeDelivery };
 
+const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
+
 function SignInSteps({ binding }: { binding: SyncBinding | null }): ReactNode {
   const navigation = useNavigation();
   const { defaultServerUrl } = useServices().syncTransport;
   const [address, setAddress] = useState(formatServerUrl(binding?.serverUrl ?? defaultServerUrl ?? ''));
   const [email, setEmail] = useState(binding?.email ?? '');
   const [step, setStep] = useState<Step>({ name: 'server' });
+  const hasFinished = useRef(false);
+
+  function showPreviousStep(): void {
+    setStep(
+      step.name === 'code' ? { name: 'email', serverUrl: step.delivery.serverUrl } : { name: 'server' },
+    );
+  }
+
+  function finishSignIn(): void {
+    hasFinished.current = true;
+    navigation.goBack();
+  }
+
+  // Android's Back and iOS's edge swipe go back one step, like the header's button.
+  usePreventRemove(step.name !== 'server', ({ data: { action } }) => {
+    if (BACK_ACTION_TYPES.includes(action.type) && !hasFinished.current) showPreviousStep();
+    else navigation.dispatch(action);
+  });
 
   if (step.name === 'server') {
     return (
@@ -38,7 +58,7 @@ function SignInSteps({ binding }: { binding: SyncBinding | null }): ReactNode {
         serverUrl={step.serverUrl}
         email={email}
         onChangeEmail={setEmail}
-        onBack={() => setStep({ name: 'server' })}
+        onBack={showPreviousStep}
         onCodeSent={(delivery) => setStep({ name: 'code', delivery })}
       />
     );
@@ -46,9 +66,9 @@ function SignInSteps({ binding }: { binding: SyncBinding | null }): ReactNode {
   return (
     <CodeStep
       delivery={step.delivery}
-      onBack={() => setStep({ name: 'email', serverUrl: step.delivery.serverUrl })}
+      onBack={showPreviousStep}
       onCodeSent={(delivery) => setStep({ name: 'code', delivery })}
-      onFinished={navigation.goBack}
+      onFinished={finishSignIn}
     />
   );
 }

@@ -82,3 +82,14 @@ test('refuses a link that is neither a web nor a music link', async () => {
 
   expect(await screen.findByText(/Use a web link/)).toBeVisible();
 });
+
+test('keeps the typed song while the app lock covers the app', async () => {
+  const { services } = await openPicker({ settings: { appLockEnabled: true, appLockTimeoutSeconds: 60 } });
+  await pressButton('Type it in yourself');
+  await fireEvent.changeText(await screen.findByLabelText('Song title'), 'Slow Harbour');
+
+  await act(() => services.lifecycle.emit('background'));
+  await act(() => services.lifecycle.emit('active'));
+
+  expect(await screen.findByDisplayValue('Slow Harbour')).toBeOnTheScreen();
+});

@@ -1,7 +1,6 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Sheet } from '@/components/layout/Sheet';
 import { SongRecord } from '@/components/shared/song/SongRecord';
 import { IconButton } from '@/components/ui/IconButton';
 import { SectionRow } from '@/components/ui/SectionRow';
@@ -10,7 +9,7 @@ import { useLazyGetStoredSongQuery } from '@/store/api/songEndpoints';
 import type { Song } from '@/types/journal';
 
 import { useSheetVisibility } from '../useSheetVisibility';
-import { SongPicker } from './SongPicker';
+import { SongPickerSheet } from './SongPickerSheet';
 
 interface SongFieldProps {
   song: Song | null;
@@ -21,6 +20,8 @@ interface SongFieldProps {
 export function SongField({ song, onChange }: SongFieldProps): ReactNode {
   const { t } = useTranslation('songs');
   const { isVisible, openSheet, closeSheet } = useSheetVisibility();
+  // Each opening mounts a new sheet, which starts from `song`.
+  const [openCount, setOpenCount] = useState(0);
   const [getStoredSong] = useLazyGetStoredSongQuery();
 
   function changeSong(newSong: Song | null): void {
@@ -45,7 +46,10 @@ export function SongField({ song, onChange }: SongFieldProps): ReactNode {
         title={song?.title ?? t('field.add')}
         subtitle={song?.artist}
         leading={song ? <SongRecord song={song} /> : <Vinyl />}
-        onPress={openSheet}
+        onPress={() => {
+          setOpenCount(openCount + 1);
+          openSheet();
+        }}
         trailing={
           song && (
             <IconButton
@@ -58,13 +62,14 @@ export function SongField({ song, onChange }: SongFieldProps): ReactNode {
           )
         }
       />
-      <Sheet isVisible={isVisible} onClose={closeSheet} title={t('picker.title')} isFullHeight>
-        <SongPicker
-          currentSong={song}
-          onPick={(pickedSong) => void pickSong(pickedSong)}
-          onRemove={() => changeSong(null)}
-        />
-      </Sheet>
+      <SongPickerSheet
+        key={openCount}
+        isVisible={isVisible}
+        onClose={closeSheet}
+        currentSong={song}
+        onPick={(pickedSong) => void pickSong(pickedSong)}
+        onRemove={() => changeSong(null)}
+      />
     </>
   );
 }

@@ -8,18 +8,13 @@ import { buildManualSong, validateSongForm, type SongFormValues } from '@/utils/
 
 interface SongFormProps {
   editedSong: Song | null;
-  /** The title of a new song. */
-  initialTitle: string;
+  values: SongFormValues;
+  onChange: (values: SongFormValues) => void;
   onSubmit: (song: Song) => void;
 }
 
-export function SongForm({ editedSong, initialTitle, onSubmit }: SongFormProps): ReactNode {
+export function SongForm({ editedSong, values, onChange, onSubmit }: SongFormProps): ReactNode {
   const { t } = useTranslation('songs', { keyPrefix: 'form' });
-  const [values, setValues] = useState<SongFormValues>({
-    title: editedSong?.title ?? initialTitle,
-    artist: editedSong?.artist ?? '',
-    link: editedSong?.url ?? '',
-  });
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const errors = validateSongForm(values);
 
@@ -29,7 +24,7 @@ export function SongForm({ editedSong, initialTitle, onSubmit }: SongFormProps):
       label: t(field),
       value: values[field],
       error: error && t(`errors.${error}`),
-      onChangeText: (text) => setValues({ ...values, [field]: text }),
+      onChangeText: (text) => onChange({ ...values, [field]: text }),
     };
   }
 
