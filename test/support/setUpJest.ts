@@ -11,4 +11,7 @@ jest.mock('react-native-keyboard-controller', () =>
 
 setUpTests();
 setUpTranslations('en');
-configure({ asyncUtilTimeout: 10_000 });
+// With a cold cache, a screen's modules are compiled while a test waits for the screen.
+configure({ asyncUtilTimeout: 45_000 });
+// React's development build captures a stack trace for every element, and Jest's limit is 100 frames.
+Error.stackTraceLimit = 12;
