@@ -11,7 +11,14 @@ export function createSyncTransport(): SyncTransport {
       socket.onopen = onOpen;
       socket.onmessage = (event) => onMessage(String(event.data));
       socket.onclose = onClose;
-      return socket;
+      return {
+        send: (text) => socket.send(text),
+        close() {
+          // Android ignores `close()` on a connecting socket, which would then open and stay open.
+          if (socket.readyState === socket.CONNECTING) socket.onopen = () => socket.close();
+          else socket.close();
+        },
+      };
     },
   };
 }
