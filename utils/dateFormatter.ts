@@ -57,7 +57,7 @@ export function createDateFormatter(language: Language, regionCode: string): Dat
   return {
     formatDate: (date) => format(date, 'LL'),
     formatMonthDay: (monthDay) => format(buildDate(REFERENCE_LEAP_YEAR, monthDay), MONTH_DAY_FORMATS[locale]),
-    formatStamp: (date) => format(date, 'ddd D MMM YYYY'),
+    formatStamp: (date) => format(date, locale === 'de' ? 'dd D. MMM YYYY' : 'ddd D MMM YYYY'),
     formatMonthYear: (date) => format(date, 'MMM YYYY'),
     formatWeekday: (date) => format(date, 'dddd'),
     formatTime: (time) => moment.utc(time, 'HH:mm').locale(locale).format('LT'),

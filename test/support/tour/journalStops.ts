@@ -84,6 +84,7 @@ export async function writeMemories(tour: Tour) {
   await startMemory(tour, TEXT_TITLE, 2026);
   await closeSheet('common.actions.done');
   await clickButton('common.actions.save');
+  await page.getByTestId('preview-card').getByText(PHOTO_TITLE).waitFor();
   await recordStop('wheel', 'wheel.memoryCount_other');
 }
 
@@ -128,7 +129,7 @@ export async function visitDay({ page, clickButton, closeSheet, goBack, recordSt
   await recordStop('day', 'day.memoriesAcrossYears');
   await openMemory(PHOTO_TITLE);
   await recordStop('memory-photo', 'memory.detail.edit');
-  await page.getByRole('button', { name: /1 \S+ 2$/ }).click();
+  await page.getByRole('button', { name: /^\S+ 1 \S+ 2, / }).click();
   await recordStop('photo-viewer', 'memory.photos.close');
   await closeSheet('memory.photos.close');
   await clickButton('memory.detail.share');
