@@ -100,6 +100,15 @@ test('reports a calendar that could not be deleted, and still erases the journal
   expect(await memoryTable.select(services.database, '')).toEqual([]);
 });
 
+test('erases the journal although the session token is unreadable', async () => {
+  const { services, erase } = await startJournal();
+  services.tokenStore.getSession = () => Promise.reject(new Error('keychain entry cannot be decrypted'));
+
+  await erase();
+
+  expect(await memoryTable.select(services.database, '')).toEqual([]);
+});
+
 test('signs out, and the account keeps its data', async () => {
   const server = createFakeSyncServer();
   const { store, services } = await startStore({

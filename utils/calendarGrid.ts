@@ -1,6 +1,7 @@
 import type { LocalDate } from '@/types/dates';
 
-import { buildDate, getMonthDay, getYear, isLocalDate, LEAP_DAY, MONTH_DAYS, parseDate } from './dates';
+import { getObservedMonthDay } from './anniversaries';
+import { buildDate, getMonthDay, getYear, isLocalDate, MONTH_DAYS, parseDate } from './dates';
 
 const EARLIEST_LISTED_YEAR = 1900;
 
@@ -34,8 +35,7 @@ export function capDate(date: LocalDate, latestDate: LocalDate): LocalDate {
 
 /** 02-29 becomes 02-28 in a common year. */
 export function replaceYear(date: LocalDate, year: number): LocalDate {
-  const isMissingLeapDay = getMonthDay(date) === LEAP_DAY && !isLocalDate(buildDate(year, LEAP_DAY));
-  return buildDate(year, isMissingLeapDay ? '02-28' : getMonthDay(date));
+  return buildDate(year, getObservedMonthDay(getMonthDay(date), year));
 }
 
 /** `monthIndex` is 0 for January. A day that the month lacks becomes its last day. */

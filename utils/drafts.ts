@@ -4,7 +4,8 @@ import type { Draft, DraftPhoto } from '@/types/drafts';
 import type { MemoryDetails, MemorySummary } from '@/types/journal';
 
 import { getMonthDay } from './dates';
-import { countCodePoints } from './text';
+import { getPlaceLabel } from './places';
+import { countCodePoints, joinNonBlank } from './text';
 
 export type DraftError = 'titleTooLong' | 'noteTooLong' | 'tooManyPhotos' | 'futureDate';
 
@@ -122,10 +123,6 @@ export function clearCaptureDates(photos: DraftPhoto[]): DraftPhoto[] {
   return photos.map(({ id, width, height, sha256 }) => ({ id, width, height, sha256 }));
 }
 
-function joinNonBlank(parts: (string | null | undefined | false)[], separator: string): string {
-  return parts.filter((part) => part && part.trim() !== '').join(separator);
-}
-
 /** Appends `source` to `target`. A title, song or place that `target` already has goes into the note as text. */
 export function mergeDrafts(target: Draft, source: Draft): Draft {
   const { title, song, place } = source;
@@ -137,7 +134,7 @@ export function mergeDrafts(target: Draft, source: Draft): Draft {
         target.song &&
         target.song.id !== song.id &&
         joinNonBlank([song.title, song.artist, song.url], ' · '),
-      place && target.place && target.place.id !== place.id && joinNonBlank([place.name, place.region], ', '),
+      place && target.place && target.place.id !== place.id && getPlaceLabel(place),
     ],
     '\n',
   );

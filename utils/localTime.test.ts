@@ -1,4 +1,4 @@
-import { addMinutes, getLocalTime, getZonedTimestamp } from './localTime';
+import { addMinutes, getLocalTime, getStartOfDay, getZonedTimestamp } from './localTime';
 
 test.each([
   ['09:00', 5, '09:05'],
@@ -20,4 +20,16 @@ test.each([
   ['a repeated time', '2027-11-07', '01:30', 'America/New_York', '2027-11-07T05:30:00Z'],
 ])('getZonedTimestamp resolves %s', (_, date, time, timeZone, expected) => {
   expect(getZonedTimestamp(date, time, timeZone)).toBe(Date.parse(expected));
+});
+
+test.each([
+  ['2024-03-10', 'UTC', '2024-03-10T00:00:00Z'],
+  ['2024-03-10', 'America/Los_Angeles', '2024-03-10T08:00:00Z'],
+  ['2024-03-11', 'America/Los_Angeles', '2024-03-11T07:00:00Z'],
+  ['2024-03-10', 'Asia/Kathmandu', '2024-03-09T18:15:00Z'],
+  ['2024-03-10', 'Pacific/Kiritimati', '2024-03-09T10:00:00Z'],
+  // The clocks went from 23:59 to 01:00.
+  ['2024-09-08', 'America/Santiago', '2024-09-08T04:00:00Z'],
+])('getStartOfDay(%s, %s) is %s', (date, timeZone, expectedTime) => {
+  expect(getStartOfDay(date, timeZone)).toBe(Date.parse(expectedTime));
 });

@@ -49,3 +49,7 @@ export function getZonedTimestamp(date: LocalDate, time: string, timeZone: strin
   const candidates = [withEarlierOffset, withLaterOffset];
   return candidates.find((timestamp) => getLocalTime(timestamp, timeZone) === time) ?? withEarlierOffset;
 }
+
+export function getStartOfDay(date: LocalDate, timeZone: string): Timestamp {
+  return getZonedTimestamp(date, '00:00', timeZone);
+}

@@ -37,3 +37,13 @@ export function normalizeForSearch(text: string): string {
     .replace(COMBINING_ACCENTS, '')
     .replace(SEARCH_REPLACEMENT_PATTERN, (character) => SEARCH_REPLACEMENTS[character]!);
 }
+
+/** Returns `text` within `maxLength` code points, ending in an ellipsis if it was longer. */
+export function truncateText(text: string, maxLength: number): string {
+  const codePoints = Array.from(sanitizeText(text).trim());
+  return (codePoints.length > maxLength ? [...codePoints.slice(0, maxLength - 1), '…'] : codePoints).join('');
+}
+
+export function joinNonBlank(parts: (string | null | undefined | false)[], separator: string): string {
+  return parts.filter((part) => part && part.trim() !== '').join(separator);
+}

@@ -8,9 +8,10 @@ import type { WidgetEntry, WidgetMessageKind, WidgetTile } from '@/types/widgets
 import { isAnniversary } from './anniversaries';
 import { addDays, getLocalDate, getMonthDay, LEAP_DAY } from './dates';
 import { buildMemoryLink, DEEP_LINK_PREFIX } from './deepLinks';
+import { getStartOfDay } from './localTime';
 import { getMemoryTitle, getYearsAgoLabel } from './memoryLabels';
 import { getAccessEnd, hasPremiumAccess } from './premiumAccess';
-import { getStartOfDay } from './startOfDay';
+import { truncateText } from './text';
 
 /** Today and the next 14 days. */
 export const WIDGET_DAY_COUNT = 15;
@@ -28,7 +29,7 @@ interface WidgetInput {
 }
 
 function toWidgetText(text: string): string {
-  return Array.from(text.replace(/\s+/g, ' ').trim()).slice(0, MAX_TEXT_LENGTH).join('');
+  return truncateText(text.replace(/\s+/g, ' '), MAX_TEXT_LENGTH);
 }
 
 export function buildMessageTile(kind: WidgetMessageKind): WidgetTile {

@@ -3,6 +3,7 @@ import { normalizeCategoryName } from '@/utils/categoryNames';
 import { categorySchema } from '@/utils/schemas';
 import { createTombstoneVersion, type WriteContext } from '@/utils/versions';
 
+import { countRows } from './countRows';
 import { categoryTable } from './tables';
 import type { SqlExecutor } from './types';
 import { writeEntity } from './writeEntity';
@@ -47,10 +48,6 @@ export async function deleteCustomCategory(
   await categoryTable.upsert(transaction, [{ ...stored, ...createTombstoneVersion(context, stored) }]);
 }
 
-export async function countCategoryMemories(executor: SqlExecutor, categoryId: string): Promise<number> {
-  const [row] = await executor.getAllAsync<{ memoryCount: number }>(
-    'SELECT count(*) AS memoryCount FROM memories WHERE categoryId = ? AND deletedAt IS NULL',
-    [categoryId],
-  );
-  return row!.memoryCount;
+export function countCategoryMemories(executor: SqlExecutor, categoryId: string): Promise<number> {
+  return countRows(executor, 'memories WHERE categoryId = ? AND deletedAt IS NULL', [categoryId]);
 }

@@ -1,6 +1,7 @@
 import type { Timestamp } from '@/types/dates';
 import type { MemorySummary } from '@/types/journal';
 
+import { countRows } from './countRows';
 import { selectMemorySummaries } from './memoryQueries';
 import type { SqlExecutor } from './types';
 
@@ -22,10 +23,6 @@ export async function getDeletedMemories(executor: SqlExecutor): Promise<Deleted
   });
 }
 
-export async function countDeletedMemories(executor: SqlExecutor): Promise<number> {
-  const [row] = await executor.getAllAsync<{ count: number }>(
-    `SELECT count(*) AS count FROM memories ${RETAINED_CLAUSE}`,
-    [],
-  );
-  return row!.count;
+export function countDeletedMemories(executor: SqlExecutor): Promise<number> {
+  return countRows(executor, `memories ${RETAINED_CLAUSE}`);
 }

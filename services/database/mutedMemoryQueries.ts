@@ -1,5 +1,6 @@
 import type { MemorySummary } from '@/types/journal';
 
+import { countRows } from './countRows';
 import { selectMemorySummaries } from './memoryQueries';
 import type { SqlExecutor } from './types';
 
@@ -11,10 +12,6 @@ export function getMutedMemories(executor: SqlExecutor): Promise<MemorySummary[]
   return selectMemorySummaries(executor, `${MUTED_CLAUSE} ORDER BY date DESC`);
 }
 
-export async function countMutedMemories(executor: SqlExecutor): Promise<number> {
-  const [row] = await executor.getAllAsync<{ count: number }>(
-    `SELECT count(*) AS count FROM memories ${MUTED_CLAUSE}`,
-    [],
-  );
-  return row!.count;
+export function countMutedMemories(executor: SqlExecutor): Promise<number> {
+  return countRows(executor, `memories ${MUTED_CLAUSE}`);
 }

@@ -2,6 +2,7 @@ import type { LocalDate } from '@/types/dates';
 import type { MemorySummary } from '@/types/journal';
 
 import type { RandomSource } from '../random/types';
+import { countRows } from './countRows';
 import { selectMemorySummaries } from './memoryQueries';
 import type { SqlExecutor } from './types';
 
@@ -9,26 +10,22 @@ import type { SqlExecutor } from './types';
 const ELIGIBLE_CONDITION = 'date < ? AND NOT isMuted AND deletedAt IS NULL';
 const SAMPLE_SIZE = 32;
 
-export async function countShuffleMemories(executor: SqlExecutor, today: LocalDate): Promise<number> {
-  const [row] = await executor.getAllAsync<{ count: number }>(
-    `SELECT count(*) AS count FROM memories WHERE ${ELIGIBLE_CONDITION}`,
-    [today],
-  );
-  return row!.count;
+export function countShuffleMemories(executor: SqlExecutor, today: LocalDate): Promise<number> {
+  return countRows(executor, `memories WHERE ${ELIGIBLE_CONDITION}`, [today]);
 }
 
 /** Returns how many of `memoryIds` are still eligible for Shuffle. */
-export async function countEligibleIds(
+export function countEligibleIds(
   executor: SqlExecutor,
   today: LocalDate,
   memoryIds: readonly string[],
 ): Promise<number> {
-  const [row] = await executor.getAllAsync<{ count: number }>(
-    `SELECT count(*) AS count FROM json_each(?) AS ids CROSS JOIN memories ON memories.id = ids.value
+  return countRows(
+    executor,
+    `json_each(?) AS ids CROSS JOIN memories ON memories.id = ids.value
      WHERE ${ELIGIBLE_CONDITION}`,
     [JSON.stringify(memoryIds), today],
   );
-  return row!.count;
 }
 
 /** Returns the memory with `memoryId`, or null if it is not eligible for Shuffle. */

@@ -3,13 +3,14 @@ import type { MemorySummary } from '@/types/journal';
 import { getAnniversaryMonthDays } from '@/utils/anniversaries';
 import { addDays, buildDate, countDaysBetween, getMonthDay, getYear } from '@/utils/dates';
 
+import { countRows } from './countRows';
 import { selectMemorySummaries } from './memoryQueries';
 import type { SqlExecutor } from './types';
 
 const IS_ELIGIBLE = `kind = 'personal' AND isMuted = 0 AND deletedAt IS NULL`;
 
 /** A prime, so that stepping by it visits every memory before one repeats. */
-const SURPRISE_STRIDE = 2_654_435_761;
+const FALLBACK_STRIDE = 2_654_435_761;
 
 /** Prefers a memory with a photo, then the oldest. */
 async function findAnniversary(executor: SqlExecutor, date: LocalDate): Promise<MemorySummary | undefined> {
@@ -24,22 +25,18 @@ async function findAnniversary(executor: SqlExecutor, date: LocalDate): Promise<
   return memory;
 }
 
-async function countEligibleMemories(executor: SqlExecutor): Promise<number> {
-  const [row] = await executor.getAllAsync<{ count: number }>(
-    `SELECT count(*) AS count FROM memories WHERE ${IS_ELIGIBLE}`,
-    [],
-  );
-  return row!.count;
+function countEligibleMemories(executor: SqlExecutor): Promise<number> {
+  return countRows(executor, `memories WHERE ${IS_ELIGIBLE}`);
 }
 
 /** The choice depends on `date` alone, so a refresh does not change what the widget shows. */
-async function findSurprise(
+async function pickFallbackMemory(
   executor: SqlExecutor,
   date: LocalDate,
   eligibleCount: number,
 ): Promise<MemorySummary | undefined> {
   if (eligibleCount === 0) return undefined;
-  const offset = (countDaysBetween('1970-01-01', date) * SURPRISE_STRIDE) % eligibleCount;
+  const offset = (countDaysBetween('1970-01-01', date) * FALLBACK_STRIDE) % eligibleCount;
   const [memory] = await selectMemorySummaries(
     executor,
     `WHERE rowid = (SELECT rowid FROM memories WHERE ${IS_ELIGIBLE} ORDER BY date LIMIT 1 OFFSET ?)`,
@@ -64,7 +61,7 @@ export async function getWidgetMemories(
     let memory = await findAnniversary(executor, date);
     if (!memory) {
       eligibleCount ??= await countEligibleMemories(executor);
-      memory = await findSurprise(executor, date, eligibleCount);
+      memory = await pickFallbackMemory(executor, date, eligibleCount);
     }
     if (!memory) break;
     memories.push(memory);

@@ -5,7 +5,7 @@ import { DAY_MS } from '@/constants/time';
 import type { CalendarEvent } from '@/types/calendar';
 import { getLocalDate, parseDate } from '@/utils/dates';
 import { buildMemoryLink } from '@/utils/deepLinks';
-import { getStartOfDay } from '@/utils/startOfDay';
+import { getStartOfDay } from '@/utils/localTime';
 
 import { systemClock } from '../clock/systemClock';
 import type { DeviceEvent, JournalCalendar } from './types';

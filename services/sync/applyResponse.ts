@@ -4,7 +4,7 @@ import type { Timestamp } from '@/types/dates';
 import type { ApiSchemas, RecordType, SyncRecord } from '@/types/sync';
 import type { WriteContext } from '@/utils/versions';
 
-import { confirmRecords, hasUnconfirmedRecords, retireUnconfirmedRecords } from './fullDownload';
+import { confirmRecords, hasUnconfirmedRecords, deleteUnconfirmedRecords } from './fullDownload';
 import { enqueuePhotoDownloads } from './photoQueues';
 import {
   convertRecordToRow,
@@ -111,7 +111,7 @@ export async function applyResponse(
   if (await hasUnconfirmedRecords(transaction)) {
     await confirmRecords(transaction, [...results, ...incomingRecords]);
     if (!hasMore) {
-      await retireUnconfirmedRecords(transaction, context);
+      await deleteUnconfirmedRecords(transaction, context);
       hasChanged = true;
     }
   }

@@ -31,7 +31,7 @@ export async function confirmRecords(
 }
 
 /** Turns the clean rows that the full download did not contain into tombstones. */
-export async function retireUnconfirmedRecords(
+export async function deleteUnconfirmedRecords(
   transaction: SqlExecutor,
   context: WriteContext,
 ): Promise<void> {

@@ -26,7 +26,7 @@ async function renderJournal(options = {}) {
   return { services, calendar: services.deviceCalendar };
 }
 
-test('deleting a memory removes its calendar event', async () => {
+test('acceptance check 12: deleting a memory removes its calendar event', async () => {
   const { calendar } = await renderJournal({ ...SYNC_ON, path: 'memory/ferry' });
   expect(calendar.getEvents()).toHaveLength(1);
 

@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { conflictTable, memoryTable } from '@/services/database/tables';
 import { buildMemory } from '@/test/factories';
 import { createFakeSyncServer, type FakeSyncServer } from '@/test/fakes/syncServer/createFakeSyncServer';
+import { pressButton } from '@/test/support/editorActions';
 import { renderApplication } from '@/test/support/renderApplication';
 import { createSyncClient, TEST_EMAIL } from '@/test/support/sync/createSyncClient';
 import { prepareSyncServices } from '@/test/support/sync/prepareSyncServices';
@@ -12,9 +13,6 @@ let server: FakeSyncServer;
 beforeEach(() => {
   server = createFakeSyncServer();
 });
-
-const pressButton = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 
 describe('status', () => {
   async function openSettings(switches = {}) {

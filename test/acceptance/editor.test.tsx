@@ -5,7 +5,7 @@ import { buildSourceImage } from '@/test/fakes/createFakePhotoPicker';
 import { readMemories, saveMemory } from '@/test/support/editorActions';
 import { renderApplication } from '@/test/support/renderApplication';
 
-test('free limit: a second memory for 2024-03-10 opens the Paywall and saves nothing', async () => {
+test('acceptance check 2: a second memory for 2024-03-10 opens the Paywall and saves nothing', async () => {
   const { services } = await renderApplication({
     memories: [buildMemory({ date: '2024-03-10', title: 'First' })],
   });
@@ -16,7 +16,7 @@ test('free limit: a second memory for 2024-03-10 opens the Paywall and saves not
   expect(await readMemories(services)).toMatchObject([{ title: 'First' }]);
 });
 
-test('import: a shared image opens the Editor with that photo and today’s date', async () => {
+test('acceptance check 10: a shared image opens the Editor with that photo and today’s date', async () => {
   const { services } = await renderApplication({ today: '2027-06-14' });
 
   await act(() => services.sharedContent.sendShare({ images: [buildSourceImage()] }));

@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildReminderNotification } from '@/store/slices/reminders/reminderNotifications';
 import { buildMemory } from '@/test/factories';
 import { createFakeNotifications } from '@/test/fakes/createFakeNotifications';
+import { pressButton } from '@/test/support/editorActions';
 import { renderApplication } from '@/test/support/renderApplication';
 
 const memories = [buildMemory({ date: '2022-06-20', title: 'The last ferry' })];
@@ -13,7 +14,6 @@ const reminderId = buildReminderNotification(
 ).id;
 
 const getSwitch = () => screen.getByRole('switch', { name: 'Anniversary reminders' });
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 async function openSettings(options = {}) {
   return (await renderApplication({ path: 'settings', memories, ...options })).services;

@@ -1,13 +1,10 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildMemory } from '@/test/factories';
+import { pressButton } from '@/test/support/editorActions';
 import { buildDayOneJournal, toBytes } from '@/test/support/importFixtures';
 import { renderApplication } from '@/test/support/renderApplication';
 import { buildPhotoFile, listMemories, readZip } from '@/test/support/transfer';
-
-async function pressButton(name) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function chooseFile(content) {
   const application = await renderApplication({ path: 'settings' });
@@ -17,7 +14,7 @@ async function chooseFile(content) {
   return application;
 }
 
-test('a premium export shares a ZIP with memories.json and the photos, and the counts match', async () => {
+test('acceptance check 11: a premium export shares a ZIP with memories.json and the photos, and the counts match', async () => {
   const files = [buildPhotoFile(), buildPhotoFile()];
   const memories = [buildMemory({ photos: files.map(({ photo }) => photo) }), buildMemory(), buildMemory()];
   const { services } = await renderApplication({ path: 'settings', isPremium: true, memories });

@@ -25,7 +25,7 @@ async function pressFirst(role: string, name: string) {
   await fireEvent.press(element);
 }
 
-test('Fresh install: after onboarding, today’s Day has world events and no personal memories', async () => {
+test('acceptance check 1: after onboarding, today’s Day has world events and no personal memories', async () => {
   await renderApplication({ today: '2027-07-20', settings: { hasCompletedOnboarding: false } });
 
   for (let stepIndex = 0; stepIndex < 4; stepIndex += 1) await pressButton('Continue');
@@ -36,7 +36,7 @@ test('Fresh install: after onboarding, today’s Day has world events and no per
   expect(await screen.findAllByTestId('world-event')).toHaveLength(6);
 });
 
-test('Offline events: with no cache, Day shows the connection message and still loads personal memories', async () => {
+test('acceptance check 6: with no cache, Day shows the connection message and still loads personal memories', async () => {
   const memories = [buildMemory({ date: '2022-07-20', title: 'The last ferry' })];
 
   await renderApplication({
@@ -50,7 +50,7 @@ test('Offline events: with no cache, Day shows the connection message and still 
   expect(screen.getByText(APOLLO_TEXT)).toBeVisible();
 });
 
-test('Add event: it becomes a memory of kind event and does not count toward the free limit', async () => {
+test('acceptance check 7: an added world event becomes a memory of kind event and does not count toward the free limit', async () => {
   const record = buildEventRecord({ year: 2027 });
   const worldEvents = createFakeWorldEvents({ '06-14': [record] });
   const { services } = await renderApplication({

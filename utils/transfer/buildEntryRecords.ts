@@ -1,8 +1,8 @@
 import { MAX_TITLE_LENGTH } from '@/constants/limits';
 import type { Memory, Photo, Place, Song } from '@/types/journal';
 import { buildManualSong } from '@/utils/songs';
+import { truncateText } from '@/utils/text';
 
-import { fitText } from './markup/plainText';
 import { deriveImportId } from './parsers/entryCollector';
 import { splitEntry } from './splitEntry';
 import type { ImportedEntry } from './types';
@@ -41,7 +41,7 @@ export function buildEntryRecords(entry: ImportedEntry, photos: Photo[]): EntryR
     return {
       ...firstPart,
       id: deriveImportId(`part:${entry.id}:${index}`),
-      title: (fitText(entry.title, MAX_TITLE_LENGTH - position.length) + position).trim(),
+      title: (truncateText(entry.title, MAX_TITLE_LENGTH - position.length) + position).trim(),
       songId: null,
       placeId: null,
       continuationOfId: entry.id,

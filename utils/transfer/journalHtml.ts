@@ -1,6 +1,7 @@
 import type { LocalDate } from '@/types/dates';
 import type { Category, Memory } from '@/types/journal';
 import { getYear } from '@/utils/dates';
+import { getPlaceLabel } from '@/utils/places';
 
 import { type ExportedRecords, getPhotoFileName } from './exportFormat';
 
@@ -59,9 +60,7 @@ export function renderJournalHtml(
   const categoryNames = new Map(
     records.categories.map((category) => [category.id, options.getCategoryName(category)]),
   );
-  const placeNames = new Map(
-    records.places.map(({ id, name, region }) => [id, region ? `${name}, ${region}` : name]),
-  );
+  const placeNames = new Map(records.places.map((place) => [place.id, getPlaceLabel(place)]));
   const songNames = new Map(
     records.songs.map(({ id, title, artist }) => [id, artist ? `♪ ${title} – ${artist}` : `♪ ${title}`]),
   );

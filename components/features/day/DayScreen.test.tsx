@@ -1,10 +1,10 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { buildMemory } from '@/test/factories';
+import { createFakeClock } from '@/test/fakes/createFakeClock';
+import { pressButton } from '@/test/support/editorActions';
 import { renderApplication } from '@/test/support/renderApplication';
-
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 function swipe(translationX) {
   return act(async () =>
@@ -13,6 +13,21 @@ function swipe(translationX) {
 }
 
 describe('year layers', () => {
+  test.each(['Pacific/Auckland', 'America/Los_Angeles'])(
+    'lists a memory of 2023-01-01 on that date in %s',
+    async (timeZone) => {
+      const clock = createFakeClock('2023-06-14T12:00:00Z', timeZone);
+
+      await renderApplication({
+        path: 'day/01-01',
+        memories: [buildMemory({ date: '2023-01-01' })],
+        services: { clock },
+      });
+
+      expect(await screen.findByTestId('year-header-2023-01-01')).toHaveTextContent(/^2023Sunday/);
+    },
+  );
+
   test('lists only this month-day, newest year first', async () => {
     const memories = ['2022-01-10', '2024-01-10', '2024-01-11', '2025-01-10'].map((date) =>
       buildMemory({ date }),

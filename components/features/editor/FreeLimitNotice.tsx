@@ -9,15 +9,10 @@ import { useAppSelector } from '@/store/hooks';
 import { selectIsPremium } from '@/store/slices/entitlement/entitlementSlice';
 import type { Draft } from '@/types/drafts';
 import type { MemoryDetails } from '@/types/journal';
-
-const MAX_QUOTED_LENGTH = 48;
+import { truncateText } from '@/utils/text';
 
 /** An untitled memory is named by its note's first line, which can be long. */
-function shortenTitle(title: string): string {
-  const codePoints = Array.from(title);
-  if (codePoints.length <= MAX_QUOTED_LENGTH) return title;
-  return `${codePoints.slice(0, MAX_QUOTED_LENGTH).join('').trimEnd()}…`;
-}
+const MAX_QUOTED_LENGTH = 48;
 
 interface FreeLimitNoticeProps {
   draft: Draft;
@@ -42,7 +37,7 @@ export function FreeLimitNotice({ draft, memory, onAddToMemory }: FreeLimitNotic
       icon="bookmark"
       title={t('freeLimit.title')}
       message={t(memory ? 'freeLimit.moveMessage' : 'freeLimit.addMessage', {
-        title: shortenTitle(getMemoryTitle(occupyingMemory)),
+        title: truncateText(getMemoryTitle(occupyingMemory), MAX_QUOTED_LENGTH),
       })}
       actionLabel={t('freeLimit.add')}
       onAction={canAdd ? () => onAddToMemory(occupyingMemory.id) : undefined}

@@ -9,6 +9,7 @@ import { LoadingState } from '@/components/ui/LoadingState';
 import { Notice } from '@/components/ui/Notice';
 import { showToast } from '@/components/ui/Toast';
 import { spacing } from '@/constants/theme';
+import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useGetPlaceMemoriesInfiniteQuery, useSetPlaceFavouriteMutation } from '@/store/api/placeEndpoints';
 import type { VisitedPlace } from '@/types/places';
 
@@ -24,16 +25,14 @@ interface PlaceCardProps {
 export function PlaceCard({ place, ...cardProps }: PlaceCardProps): ReactNode {
   const { t } = useTranslation(['places', 'common', 'ui']);
   const navigation = useNavigation();
+  const getErrorMessage = useErrorMessage();
   const { data, isError, hasNextPage, fetchNextPage, refetch } = useGetPlaceMemoriesInfiniteQuery(place.id);
   const [setPlaceFavourite] = useSetPlaceFavouriteMutation();
 
   async function saveFavourite(favourite: boolean): Promise<void> {
     const { error } = await setPlaceFavourite({ id: place.id, favourite });
     if (error) {
-      showToast({
-        tone: 'error',
-        message: t(error.code === 'storageFull' ? 'common:errors.storageFull' : 'common:errors.unknown'),
-      });
+      showToast({ tone: 'error', message: getErrorMessage(error) });
     } else if (!favourite) {
       showToast({
         message: t('map.removed', { name: place.name }),

@@ -2,9 +2,8 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 
 import { memoryTable } from '@/services/database/tables';
 import { buildMemory, buildPhoto } from '@/test/factories';
+import { pressButton } from '@/test/support/editorActions';
 import { renderApplication } from '@/test/support/renderApplication';
-
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 /** Opens the memory from its Day. */
 async function openMemory(fields = {}) {

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { MusicAuthorizationError } from '@/services/musicCatalog/types';
 import { buildMemory, buildSong } from '@/test/factories';
+import { pressButton } from '@/test/support/editorActions';
 import { renderApplication } from '@/test/support/renderApplication';
 
 const typedSong = buildSong({ title: 'Song typed in', url: 'spotify:track:1', favourite: true });
@@ -22,10 +23,6 @@ const memories = [
 
 function renderPlaylist(services = {}) {
   return renderApplication({ path: 'playlist', songs, memories, services });
-}
-
-async function pressButton(name) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('lists the favourite songs of live memories in date order', async () => {

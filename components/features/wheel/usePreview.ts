@@ -1,6 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useMemo } from 'react';
 
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useToday } from '@/hooks/useToday';
 import { useWorldEvents } from '@/hooks/useWorldEvents';
 import { useGetDateCountsQuery, useGetDayMemoriesQuery } from '@/store/api/memoryEndpoints';
@@ -10,7 +11,6 @@ import type { WorldEvent } from '@/types/worldEvents';
 import { getMonthDay, getYear } from '@/utils/dates';
 import { findNextReturnDate, getReturningMemories, rankPreviewMemories } from '@/utils/dial/preview';
 
-import { useDebouncedValue } from './useDebouncedValue';
 import { useHeldValue } from './useHeldValue';
 
 /** Days that a turning dial passes faster than this are not queried. */

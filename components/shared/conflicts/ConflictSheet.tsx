@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { showToast } from '@/components/ui/Toast';
 import { spacing } from '@/constants/theme';
+import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { usePaywall } from '@/hooks/usePaywall';
 import { useResolveConflictMutation, useUndoConflictResolutionMutation } from '@/store/api/syncEndpoints';
 import type { ConflictChoice, ConflictDetails, ConflictResolution, MemoryVersion } from '@/types/sync';
@@ -30,6 +31,7 @@ export function ConflictSheet({
 }: ConflictSheetProps): ReactNode {
   const { t } = useTranslation(['sync', 'common']);
   const { openPaywall } = usePaywall();
+  const getErrorMessage = useErrorMessage();
   const [resolveConflict, { isLoading }] = useResolveConflictMutation();
   const [undoResolution] = useUndoConflictResolutionMutation();
   const [errorMessage, setErrorMessage] = useState<string>();
@@ -37,12 +39,12 @@ export function ConflictSheet({
 
   async function undoChoice(resolution: ConflictResolution): Promise<void> {
     const { error } = await undoResolution(resolution);
-    if (error) showToast({ message: t('common:errors.unknown'), tone: 'error' });
+    if (error) showToast({ message: getErrorMessage(error), tone: 'error' });
   }
 
   async function applyChoice(choice: ConflictChoice): Promise<void> {
     const { data: outcome, error } = await resolveConflict({ conflictId: conflict.id, choice });
-    setErrorMessage(error && t(`common:errors.${error.code === 'storageFull' ? 'storageFull' : 'unknown'}`));
+    setErrorMessage(error && getErrorMessage(error));
     if (error) return;
     setNeedsPaywall(outcome === 'limitReached');
     onClose();

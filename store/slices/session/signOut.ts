@@ -27,7 +27,8 @@ export function signOut(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { tokenStore }) => {
     dispatch(settingsChanged({ cloudSync: false }));
     await dispatch(stopSyncEngine());
-    const session = await tokenStore.getSession();
+    // An unreadable keychain entry must not prevent signing out or erasing the journal.
+    const session = await tokenStore.getSession().catch(() => null);
     await tokenStore.deleteSession();
     dispatch(sessionChanged(null));
     if (session) dispatch(revokeSession(session));

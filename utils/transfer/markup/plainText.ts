@@ -1,5 +1,3 @@
-import { sanitizeText } from '@/utils/text';
-
 /** Text without markup. `heading` is the heading that the text began with, or ''. */
 export interface PlainText {
   heading: string;
@@ -28,10 +26,4 @@ export function getLinkSuffix(label: string, address: string): string {
   const isWebAddress = /^https?:\/\//i.test(address);
   const addressWithoutScheme = address.replace(/^https?:\/\//i, '').replace(/\/$/, '');
   return isWebAddress && !label.includes(addressWithoutScheme) ? ` (${address})` : '';
-}
-
-/** Returns `text` within `maxLength` code points, ending in an ellipsis if it was longer. */
-export function fitText(text: string, maxLength: number): string {
-  const codePoints = Array.from(sanitizeText(text).trim());
-  return (codePoints.length > maxLength ? [...codePoints.slice(0, maxLength - 1), '…'] : codePoints).join('');
 }

@@ -7,11 +7,11 @@ import {
   MAX_TITLE_LENGTH,
 } from '@/constants/limits';
 import { isLocalDate } from '@/utils/dates';
-import { countCodePoints, sanitizeText } from '@/utils/text';
+import { countCodePoints, sanitizeText, truncateText } from '@/utils/text';
 
 import type { ArchiveFile } from '../archive/zipReader';
 import { forEachCancellable } from '../checkpoint';
-import { fitText, type PlainText } from '../markup/plainText';
+import type { PlainText } from '../markup/plainText';
 import { assertEntryCount } from '../textContent';
 import type {
   DetailLabels,
@@ -119,16 +119,16 @@ function toPlace(location: SourceEntry['location']): ImportedEntry['place'] {
   const isOnEarth = Math.abs(lat) <= 90 && Math.abs(lng) <= 180;
   if (!isOnEarth || (lat === 0 && lng === 0)) return null;
   return {
-    name: fitText(name, MAX_PLACE_NAME_LENGTH) || `${lat.toFixed(3)}, ${lng.toFixed(3)}`,
-    region: fitText(region, MAX_PLACE_REGION_LENGTH),
+    name: truncateText(name, MAX_PLACE_NAME_LENGTH) || `${lat.toFixed(3)}, ${lng.toFixed(3)}`,
+    region: truncateText(region, MAX_PLACE_REGION_LENGTH),
     lat,
     lng,
   };
 }
 
 function toSong(song: SourceEntry['song']): ImportedEntry['song'] {
-  const title = fitText(song?.title ?? '', MAX_SONG_TEXT_LENGTH);
-  const artist = fitText(song?.artist ?? '', MAX_SONG_TEXT_LENGTH);
+  const title = truncateText(song?.title ?? '', MAX_SONG_TEXT_LENGTH);
+  const artist = truncateText(song?.artist ?? '', MAX_SONG_TEXT_LENGTH);
   if (title) return { title, artist };
   return artist ? { title: artist, artist: '' } : null;
 }
