@@ -4,6 +4,8 @@ import type { LocalDate, MonthDay, Timestamp } from '@/types/dates';
 
 const DATE_FORMAT = 'YYYY-MM-DD';
 
+const FIRST_GREGORIAN_ONLY_YEAR = 1924;
+
 export const LEAP_DAY: MonthDay = '02-29';
 
 /** The month lengths of a leap year. */
@@ -53,6 +55,11 @@ export function getMonthDay(date: LocalDate): MonthDay {
 
 export function buildDate(year: number, monthDay: MonthDay): LocalDate {
   return `${padNumber(year, 4)}-${monthDay}`;
+}
+
+/** An earlier world event can be dated in the Julian calendar, whose weekdays differ from the computed ones. */
+export function hasKnownWeekday(date: LocalDate): boolean {
+  return getYear(date) >= FIRST_GREGORIAN_ONLY_YEAR;
 }
 
 export function isLeapYear(year: number): boolean {

@@ -25,10 +25,10 @@ function buildPlace(
 }
 
 export const SAMPLE_CATEGORIES = {
-  family: buildCategory('Family', '#C4622D'),
-  travel: buildCategory('Travel', '#2F6F8F'),
-  friends: buildCategory('Friends', '#7B4B8A'),
-  home: buildCategory('Home', '#3F7345'),
+  family: buildCategory('Family', '#CC6F2C'),
+  travel: buildCategory('Travel', '#3F88B8'),
+  friends: buildCategory('Friends', '#9A6BBB'),
+  home: buildCategory('Home', '#4A9160'),
 };
 
 export const SAMPLE_SONGS = {

@@ -7,7 +7,7 @@ import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { createThemedStyles } from '@/hooks/useTheme';
 import type { LocalDate } from '@/types/dates';
-import { getMonthDay, getYear, LEAP_DAY } from '@/utils/dates';
+import { getMonthDay, getYear, hasKnownWeekday, LEAP_DAY } from '@/utils/dates';
 
 export function YearHeader({ date }: { date: LocalDate }): ReactNode {
   const styles = useStyles();
@@ -20,7 +20,7 @@ export function YearHeader({ date }: { date: LocalDate }): ReactNode {
         {getYear(date)}
       </Text>
       <View style={styles.middle}>
-        {hasRoomForWeekday && (
+        {hasRoomForWeekday && hasKnownWeekday(date) && (
           <Text variant="caption" tone="secondary" numberOfLines={1} style={styles.weekday}>
             {formatWeekday(date)}
           </Text>

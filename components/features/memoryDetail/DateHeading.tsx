@@ -5,7 +5,7 @@ import { Text } from '@/components/ui/Text';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { createThemedStyles } from '@/hooks/useTheme';
 import type { LocalDate } from '@/types/dates';
-import { parseDate } from '@/utils/dates';
+import { hasKnownWeekday, parseDate } from '@/utils/dates';
 
 /** A tear-off calendar leaf, which heads a memory that has no photo. */
 export function DateHeading({ date }: { date: LocalDate }): ReactNode {
@@ -29,9 +29,11 @@ export function DateHeading({ date }: { date: LocalDate }): ReactNode {
         </Text>
       </View>
       <View style={styles.texts}>
-        <Text variant="sectionLabel" tone="secondary">
-          {formatWeekday(date)}
-        </Text>
+        {hasKnownWeekday(date) && (
+          <Text variant="sectionLabel" tone="secondary">
+            {formatWeekday(date)}
+          </Text>
+        )}
         <Text variant="cardTitle">{formatDate(date)}</Text>
       </View>
     </View>

@@ -20,6 +20,7 @@ const WORLD_EVENT = {
   year: 1951,
   text: 'UNIVAC I starts work',
   category: 'science',
+  countries: ['US'],
 };
 
 /** Without layout, the dial has its minimum size. */
