@@ -27,10 +27,10 @@ export function ApplicationNavigation(): ReactNode {
   return (
     <NavigationContainer linking={linking} theme={navigationTheme} onReady={() => setIsReady(true)}>
       <RootNavigator />
+      {isReady && <SharedContentHandler />}
       {isReady && hasCompletedOnboarding && (
         <>
           <ReminderNavigationHandler />
-          <SharedContentHandler />
           <LapseNotice />
           <CalendarSyncNotice />
         </>

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildSourceImage } from '@/test/fakes/createFakePhotoPicker';
 import { createFakeSharedContent } from '@/test/fakes/createFakeSharedContent';
@@ -38,6 +38,33 @@ test('the Editor opens once for each share, and a relaunch replays neither', asy
   expect(await screen.findByRole('tab', { name: 'Wheel' })).toBeSelected();
   expect(await readMemories(services)).toHaveLength(2);
   expect(await readDrafts(services)).toEqual([]);
+});
+
+describe('a share during onboarding', () => {
+  async function shareDuringOnboarding() {
+    const settings = { hasCompletedOnboarding: false };
+    const { services } = await launchWithShare({ text: 'Shared', images: buildImages(2) }, { settings });
+    await waitFor(async () => expect(await readDrafts(services)).toHaveLength(1));
+    return services;
+  }
+
+  test('opens the Editor when onboarding ends', async () => {
+    await shareDuringOnboarding();
+
+    await pressButton('Skip');
+
+    expect(await screen.findByDisplayValue('Shared')).toBeVisible();
+  });
+
+  test('is resumed as a draft if the process ends first', async () => {
+    await relaunchApplication(await shareDuringOnboarding());
+    await pressButton('Skip');
+
+    await openEditor();
+
+    expect(screen.getByDisplayValue('Shared')).toBeVisible();
+    expect(screen.getByText('2 of 10')).toBeVisible();
+  });
 });
 
 test('a page fills the title and the note', async () => {

@@ -1,5 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -13,11 +13,11 @@ import { useServices } from '@/hooks/useServices';
 import { createThemedStyles } from '@/hooks/useTheme';
 import type { IncomingShare } from '@/services/sharedContent/types';
 import { importShare } from '@/store/draftWrites';
-import { useAppDispatch } from '@/store/hooks';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { hasContent } from '@/utils/drafts';
 import { toOperationError } from '@/utils/errors';
 
-/** Opens each incoming share in an Editor of its own. Mounted beside the navigator once onboarding is complete. */
+/** Stores each incoming share as a draft at once, and opens it in an Editor of its own after onboarding. */
 export function SharedContentHandler(): ReactNode {
   const { t } = useTranslation(['editor', 'common']);
   const styles = useStyles();
@@ -25,17 +25,20 @@ export function SharedContentHandler(): ReactNode {
   const dispatch = useAppDispatch();
   const { sharedContent } = useServices();
   const getOmissionMessage = useOmissionMessage();
+  const hasCompletedOnboarding = useAppSelector((state) => state.settings.hasCompletedOnboarding);
+  const [draftIds, setDraftIds] = useState<string[]>([]);
+  const openedDraftCount = useRef(0);
   const [pendingCount, setPendingCount] = useState(0);
   const [failure, setFailure] = useState({ isVisible: false, message: '' });
 
   const showFailure = (message: string): void => setFailure({ isVisible: true, message });
   const hideFailure = (): void => setFailure({ ...failure, isVisible: false });
 
-  const openShare = useEffectEvent(async (share: IncomingShare) => {
+  const storeShare = useEffectEvent(async (share: IncomingShare) => {
     setPendingCount((count) => count + 1);
     try {
       const draft = await dispatch(importShare(share));
-      if (hasContent(draft)) navigation.dispatch(StackActions.push('Editor', { draftId: draft.id }));
+      if (hasContent(draft)) setDraftIds((earlierIds) => [...earlierIds, draft.id]);
       else showFailure(getOmissionMessage(draft.omissions) || t('share.unreadable'));
     } catch (error) {
       showFailure(t(`common:errors.${toOperationError(error).code}`));
@@ -43,7 +46,15 @@ export function SharedContentHandler(): ReactNode {
     setPendingCount((count) => count - 1);
   });
 
-  useEffect(() => sharedContent.subscribe((share) => void openShare(share)), [sharedContent]);
+  useEffect(() => sharedContent.subscribe((share) => void storeShare(share)), [sharedContent]);
+
+  useEffect(() => {
+    if (!hasCompletedOnboarding) return;
+    for (const draftId of draftIds.slice(openedDraftCount.current)) {
+      navigation.dispatch(StackActions.push('Editor', { draftId }));
+    }
+    openedDraftCount.current = draftIds.length;
+  }, [draftIds, hasCompletedOnboarding, navigation]);
 
   return (
     <>
