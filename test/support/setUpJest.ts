@@ -3,6 +3,7 @@ import { setUpTests } from 'react-native-reanimated';
 
 import { setUpTranslations } from '@/services/locale/setUpTranslations';
 
+import './runningStores';
 import './setUpModal';
 
 jest.mock('react-native-keyboard-controller', () =>

@@ -1,11 +1,8 @@
-import { applicationStarted, applicationStopped } from '@/store/actions';
+import { applicationStarted } from '@/store/actions';
 import { createStore } from '@/store/createStore';
 
 import { prepareServices, type ServiceOptions } from './prepareServices';
-
-const runningStores = [];
-
-afterEach(() => runningStores.splice(0).forEach((store) => store.dispatch(applicationStopped())));
+import { runningStores } from './runningStores';
 
 /** Starts the real store and its listeners, without any screen. */
 export async function startStore(options: ServiceOptions = {}) {
