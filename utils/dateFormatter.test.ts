@@ -15,6 +15,10 @@ test.each([
   ]);
 });
 
+test('writes the day of a German stamp as an ordinal', () => {
+  expect(createDateFormatter('de', 'DE').formatStamp('2022-06-14')).toBe('Di 14. Juni 2022');
+});
+
 test('formats the leap day', () => {
   expect(createDateFormatter('en', 'US').formatMonthDay('02-29')).toBe('February 29');
 });

@@ -12,19 +12,22 @@ import { getMonthDay, getYear, isLeapYear, LEAP_DAY } from '@/utils/dates';
 interface YearsAgoBadgeProps {
   date: LocalDate;
   tone?: Tone;
+  allowFontScaling?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Stamps a memory's age. In a common year, a 02-29 memory also gets the leap-day tag. */
-export function YearsAgoBadge({ date, tone, style }: YearsAgoBadgeProps): ReactNode {
+export function YearsAgoBadge({ date, tone, allowFontScaling, style }: YearsAgoBadgeProps): ReactNode {
   const { t } = useTranslation('memory');
   const getYearsAgoLabel = useYearsAgoLabel();
   const today = useToday();
   const hasLeapDayTag = getMonthDay(date) === LEAP_DAY && !isLeapYear(getYear(today));
   return (
     <View style={[styles.badges, style]}>
-      <Badge label={getYearsAgoLabel(date)} tone={tone} />
-      {hasLeapDayTag && <Badge label={t('leapDay')} tone={tone ?? 'success'} />}
+      <Badge label={getYearsAgoLabel(date)} tone={tone} allowFontScaling={allowFontScaling} />
+      {hasLeapDayTag && (
+        <Badge label={t('leapDay')} tone={tone ?? 'success'} allowFontScaling={allowFontScaling} />
+      )}
     </View>
   );
 }

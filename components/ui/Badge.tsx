@@ -9,16 +9,18 @@ import { type Tone, useToneColor } from './tones';
 interface BadgeProps {
   label: string;
   tone?: Tone;
+  /** False inside a picture of fixed size, such as a postcard. */
+  allowFontScaling?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** A rubber stamp. */
-export function Badge({ label, tone = 'accent', style }: BadgeProps): ReactNode {
+export function Badge({ label, tone = 'accent', allowFontScaling, style }: BadgeProps): ReactNode {
   const borderColor = useToneColor(tone);
   return (
     <View style={[styles.container, style]}>
       <View style={[styles.stamp, { borderColor }]}>
-        <Text variant="badge" tone={tone}>
+        <Text variant="badge" tone={tone} allowFontScaling={allowFontScaling}>
           {label}
         </Text>
       </View>

@@ -6,7 +6,12 @@ import { type TextVariant, typography } from '@/constants/typography';
 import { type Tone, useToneColor } from './tones';
 
 const MAX_FONT_SCALE = 2;
-const MAX_TITLE_FONT_SCALE = 1.3;
+/** Display sizes grow less, as the system's own do, so that a long word still fits on one line. */
+const maxFontScaleByVariant: Partial<Record<TextVariant, number>> = {
+  title: 1.3,
+  memoryTitle: 1.45,
+  heading: 1.65,
+};
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -24,7 +29,7 @@ export function Text({
   const color = useToneColor(tone);
   return (
     <NativeText
-      maxFontSizeMultiplier={variant === 'title' ? MAX_TITLE_FONT_SCALE : MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScaleByVariant[variant] ?? MAX_FONT_SCALE}
       {...textProps}
       style={[typography[variant], { color, textAlign: align }, style]}
     />

@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
-import { radii } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/useTheme';
 import type { LocalDate } from '@/types/dates';
 
@@ -15,7 +13,8 @@ const BLANK_LINE_COUNT = 20;
 export function JournalPage({ date, children }: { date: LocalDate; children: ReactNode }): ReactNode {
   const styles = useStyles();
   return (
-    <Card borderRadius={radii.stamp} style={styles.page}>
+    // Not a `Card`: its grain would be stretched over the height of a long note.
+    <View style={styles.page}>
       <View style={styles.tape} />
       <DateHeading date={date} />
       <View style={styles.doubleRule} />
@@ -27,12 +26,20 @@ export function JournalPage({ date, children }: { date: LocalDate; children: Rea
           ))}
         </View>
       </View>
-    </Card>
+    </View>
   );
 }
 
-const useStyles = createThemedStyles(({ colors, spacing, typography }) => ({
-  page: { flexGrow: 1, marginTop: spacing.md, paddingHorizontal: spacing.screen },
+const useStyles = createThemedStyles(({ colors, radii, shadows, spacing, typography }) => ({
+  page: {
+    flexGrow: 1,
+    marginTop: spacing.md,
+    paddingVertical: spacing.card,
+    paddingHorizontal: spacing.screen,
+    borderRadius: radii.stamp,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.card,
+  },
   tape: {
     position: 'absolute',
     top: -11,

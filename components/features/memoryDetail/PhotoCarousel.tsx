@@ -20,6 +20,7 @@ import type { Photo } from '@/types/journal';
 
 import { PhotoViewer } from './PhotoViewer';
 
+const MAX_CAPTION_FONT_SCALE = 1.3;
 const MIN_ASPECT_RATIO = 0.85;
 const MAX_ASPECT_RATIO = 1.5;
 
@@ -79,11 +80,20 @@ export function PhotoCarousel({ photos, date }: PhotoCarouselProps): ReactNode {
                 hasTape
                 caption={
                   <>
-                    <Text variant="badge" tone="onPrint" style={styles.date}>
+                    <Text
+                      variant="badge"
+                      tone="onPrint"
+                      maxFontSizeMultiplier={MAX_CAPTION_FONT_SCALE}
+                      style={styles.date}
+                    >
                       {formatStamp(date)}
                     </Text>
                     {photos.length > 1 && (
-                      <Text variant="badge" tone="onPrint">{`${index + 1} / ${photos.length}`}</Text>
+                      <Text
+                        variant="badge"
+                        tone="onPrint"
+                        maxFontSizeMultiplier={MAX_CAPTION_FONT_SCALE}
+                      >{`${index + 1} / ${photos.length}`}</Text>
                     )}
                   </>
                 }

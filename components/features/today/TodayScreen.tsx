@@ -79,7 +79,7 @@ export function TodayScreen({ navigation }: RootScreenProps<'Today'>): ReactNode
         <View style={styles.barAction}>
           {currentMemory && !isError && (
             <IconButton
-              icon="bell-off"
+              icon="moon"
               variant="enamel"
               label={t('memory:mute.action')}
               onPress={() => void setMuted(currentMemory.id, true)}

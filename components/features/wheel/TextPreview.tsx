@@ -4,10 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 interface TextPreviewProps {
   stamp: string;
-  /** Shown opposite the stamp. */
+  /** Shown opposite the stamp, unless large text leaves no room. */
   label?: ReactNode;
   title: string;
   titleLineCount: number;
@@ -16,11 +17,12 @@ interface TextPreviewProps {
 
 /** The card's content when it has no memory to show. */
 export function TextPreview({ stamp, label, title, titleLineCount, footnote }: TextPreviewProps): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
     <>
       <View style={styles.heading}>
         <Badge label={stamp} />
-        {label}
+        {!isLargeText && label}
       </View>
       <Text variant="rowTitle" numberOfLines={titleLineCount}>
         {title}

@@ -77,7 +77,7 @@ function TileContent({ tile, size }: WidgetPreviewProps & { tile: WidgetTile }):
     <>
       {tile.photo && <MemoryPhoto photoId={tile.photo.id} style={styles.photo} />}
       <View style={styles.texts}>
-        <Badge label={tile.badge} style={styles.badge} />
+        <Badge label={tile.badge} allowFontScaling={false} style={styles.badge} />
         <Text {...TEXT_LIMITS} variant={size === 'small' ? 'rowTitle' : 'cardTitle'}>
           {tile.title}
         </Text>

@@ -82,7 +82,7 @@ export function Postcard({ memory, photoId, width, ref }: PostcardProps): ReactN
             <Text variant="badge" tone="secondary" allowFontScaling={false}>
               {formatStamp(memory.date)}
             </Text>
-            <YearsAgoBadge date={memory.date} />
+            <YearsAgoBadge date={memory.date} allowFontScaling={false} />
           </View>
         </View>
       </View>

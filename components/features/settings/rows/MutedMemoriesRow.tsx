@@ -11,7 +11,7 @@ export function MutedMemoriesRow(): ReactNode {
   const { data: mutedCount } = useGetMutedMemoryCountQuery();
   return (
     <SectionRow
-      icon="bell-off"
+      icon="moon"
       title={t('muted.title')}
       value={mutedCount ? String(mutedCount) : undefined}
       onPress={() => navigation.navigate('MutedMemories')}
