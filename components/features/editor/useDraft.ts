@@ -1,15 +1,19 @@
 import { useCallback, useRef, useState } from 'react';
 
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { autosaveDraft } from '@/store/draftWrites';
 import { useAppDispatch } from '@/store/hooks';
 import type { Draft, EditorSession } from '@/types/drafts';
 import { hasUnsavedChanges } from '@/utils/drafts';
 
+/** The status stays `pending` this long after an edit, so that it does not flicker during typing. */
+const TYPING_PAUSE_MS = 600;
+
 export interface DraftController {
   draft: Draft;
   hasChanges: boolean;
   /** `unchanged`: there is nothing to store. */
-  autosaveStatus: 'unchanged' | 'stored' | 'failed';
+  autosaveStatus: 'unchanged' | 'pending' | 'stored' | 'failed';
   /** Returns the latest draft, for callbacks that outlive a render. */
   getDraft(): Draft;
   /** Applies `changes` and stores the draft. Does nothing while the draft is locked. */
@@ -26,9 +30,8 @@ export interface DraftController {
 export function useDraft(session: EditorSession): DraftController {
   const dispatch = useAppDispatch();
   const [draft, setDraft] = useState(session.draft);
-  const [lastWrite, setLastWrite] = useState<DraftController['autosaveStatus']>(
-    session.isDraftStored ? 'stored' : 'unchanged',
-  );
+  const [lastWrite, setLastWrite] = useState({ draft, hasFailed: false });
+  const isTyping = useDebouncedValue(draft, TYPING_PAUSE_MS) !== draft;
   const latestDraft = useRef(draft);
   const isLocked = useRef(false);
   const hasChanges = hasUnsavedChanges(draft, session.memory);
@@ -36,11 +39,12 @@ export function useDraft(session: EditorSession): DraftController {
   const updateDraft = useCallback(
     (changes: Partial<Draft>) => {
       if (isLocked.current) return;
-      latestDraft.current = { ...latestDraft.current, ...changes };
-      setDraft(latestDraft.current);
-      dispatch(autosaveDraft(latestDraft.current, session.memory)).then(
-        () => setLastWrite('stored'),
-        () => setLastWrite('failed'),
+      const nextDraft = { ...latestDraft.current, ...changes };
+      latestDraft.current = nextDraft;
+      setDraft(nextDraft);
+      dispatch(autosaveDraft(nextDraft, session.memory)).then(
+        () => setLastWrite({ draft: nextDraft, hasFailed: false }),
+        () => setLastWrite({ draft: nextDraft, hasFailed: true }),
       );
     },
     [dispatch, session.memory],
@@ -52,10 +56,16 @@ export function useDraft(session: EditorSession): DraftController {
     isLocked.current = await operation(latestDraft.current);
   }
 
+  function getAutosaveStatus(): DraftController['autosaveStatus'] {
+    if (!hasChanges) return 'unchanged';
+    if (lastWrite.hasFailed) return 'failed';
+    return isTyping || lastWrite.draft !== draft ? 'pending' : 'stored';
+  }
+
   return {
     draft,
     hasChanges,
-    autosaveStatus: hasChanges ? lastWrite : 'unchanged',
+    autosaveStatus: getAutosaveStatus(),
     getDraft: () => latestDraft.current,
     updateDraft,
     consumeDraft,

@@ -159,3 +159,15 @@ test('resuming a draft in a second Editor closes the first one', async () => {
 
   expect(await screen.findByRole('tab', { name: 'Wheel' })).toBeSelected();
 });
+
+test('does not call the draft saved while a later edit is still being written', async () => {
+  const { services } = await renderApplication();
+  await openEditor();
+  await fillEditor({ note: 'Peach' });
+  await screen.findByText('Draft saved');
+  jest.spyOn(services.database, 'runTransaction').mockReturnValue(new Promise(() => {}));
+
+  await fillEditor({ note: 'Peaches' });
+
+  expect(screen.getByText('Saving draft…')).toBeOnTheScreen();
+});
