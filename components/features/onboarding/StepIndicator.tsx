@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { motion } from '@/constants/theme';
+import { useChangeAnnouncement } from '@/hooks/useAnnouncement';
 import { useTheme } from '@/hooks/useTheme';
 
 const DOT_SIZE = 8;
@@ -11,14 +12,11 @@ const CURRENT_DOT_WIDTH = 26;
 
 export function StepIndicator({ stepIndex, stepCount }: { stepIndex: number; stepCount: number }): ReactNode {
   const { t } = useTranslation('onboarding');
+  const label = t('progress', { step: stepIndex + 1, stepCount });
+  useChangeAnnouncement(label);
+
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-live="polite"
-      aria-label={t('progress', { step: stepIndex + 1, stepCount })}
-      style={styles.row}
-    >
+    <View accessible role="progressbar" aria-label={label} style={styles.row}>
       {Array.from({ length: stepCount }, (_, index) => (
         <StepDot key={index} isCurrent={index === stepIndex} />
       ))}

@@ -1,12 +1,8 @@
-import { useEffect, useEffectEvent, useRef, useState, type Ref } from 'react';
-import {
-  BackHandler,
-  Platform,
-  useWindowDimensions,
-  type ScrollView,
-  type ScrollViewProps,
-} from 'react-native';
+import { useRef, useState, type Ref } from 'react';
+import { useWindowDimensions, type ScrollView, type ScrollViewProps } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 
 interface StepPager {
   stepIndex: number;
@@ -36,16 +32,7 @@ export function useStepPager(): StepPager {
     nearestIndexRef.current = nearestIndex;
   }
 
-  const handleBackPress = useEffectEvent(() => {
-    if (stepIndex > 0) showStep(stepIndex - 1);
-    return stepIndex > 0;
-  });
-
-  useEffect(() => {
-    if (Platform.OS !== 'android') return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
-    return () => subscription.remove();
-  }, []);
+  useAndroidBack(() => showStep(stepIndex - 1), stepIndex > 0);
 
   return {
     stepIndex,
