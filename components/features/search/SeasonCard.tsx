@@ -7,6 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { radii, spacing } from '@/constants/theme';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useToday } from '@/hooks/useToday';
 import { useGetSearchDateCountsQuery } from '@/store/api/searchEndpoints';
@@ -50,13 +51,14 @@ function SeasonText({ season, firstYear, lastYear }: SeasonTextProps): ReactNode
 /** Shows where in the year all matches fall. Its scan of the whole journal runs after the first page is shown. */
 export function SeasonCard({ criteria }: { criteria: SearchCriteria }): ReactNode {
   const today = useToday();
+  const isLargeText = useIsLargeText();
   const dialSize = useIsShortWindow() ? SHORT_WINDOW_DIAL_SIZE : DIAL_SIZE;
   const { data: dateCounts, isError } = useGetSearchDateCountsQuery(criteria);
   const season = useMemo(() => (dateCounts?.length ? getMatchSeason(dateCounts) : null), [dateCounts]);
   if (isError) return null;
 
   return (
-    <Card variant="enamel" borderRadius={radii.group} style={styles.card}>
+    <Card variant="enamel" borderRadius={radii.group} style={[styles.card, isLargeText && styles.stacked]}>
       <View aria-hidden>
         <StaticDial
           size={dialSize}
@@ -78,5 +80,6 @@ export function SeasonCard({ criteria }: { criteria: SearchCriteria }): ReactNod
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg, marginBottom: spacing.lg },
-  texts: { flex: 1, gap: spacing.xs },
+  stacked: { flexDirection: 'column', alignItems: 'flex-start' },
+  texts: { flexShrink: 1, gap: spacing.xs },
 });
