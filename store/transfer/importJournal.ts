@@ -1,6 +1,7 @@
 import { getDateCounts } from '@/services/database/memoryQueries';
 import { memoryTable } from '@/services/database/tables';
 import { getStoredVersions } from '@/services/database/transferQueries';
+import { countByYear } from '@/utils/transfer/countByYear';
 import {
   type ImportSummary,
   type JournalState,
@@ -15,6 +16,11 @@ import type { AppThunk } from '../types';
 import { importForeignJournal } from './importForeignJournal';
 import type { ImportResult } from './importInBatches';
 import { restoreExport } from './restoreExport';
+
+export interface ImportPreview extends ImportSummary {
+  /** Leaves out added world events, which can be centuries old. */
+  countsByYear: Map<number, number>;
+}
 
 function readJournalState(journal: ParsedJournal): AppThunk<Promise<JournalState>> {
   return async (dispatch, _getState, { database }) => {
@@ -37,11 +43,16 @@ function readJournalState(journal: ParsedJournal): AppThunk<Promise<JournalState
 }
 
 /** Returns what `importJournal` would add now. Writes nothing. */
-export function previewImport(journal: ParsedJournal): AppThunk<Promise<ImportSummary>> {
+export function previewImport(journal: ParsedJournal): AppThunk<Promise<ImportPreview>> {
   return async (dispatch) => {
     const state = await dispatch(readJournalState(journal));
-    return (journal.format === 'volvelle' ? planRestore(journal, state) : planForeignImport(journal, state))
-      .summary;
+    if (journal.format !== 'volvelle') {
+      const { summary } = planForeignImport(journal, state);
+      return { ...summary, countsByYear: countByYear(summary.entryDates) };
+    }
+    const { entries, summary } = planRestore(journal, state);
+    const personalDates = entries.filter(({ kind }) => kind === 'personal').map(({ date }) => date);
+    return { ...summary, countsByYear: countByYear(personalDates) };
   };
 }
 

@@ -2,13 +2,16 @@ import fc from 'fast-check';
 
 import { EXPORT_PART_LIMITS } from '@/constants/transfer';
 import { categoryTable, conflictTable, memoryTable, placeTable, songTable } from '@/services/database/tables';
+import { getNextDownloads } from '@/services/sync/photoQueues';
 import { buildCategory, buildMemory, buildPlace, buildSong } from '@/test/factories';
-import { buildZip } from '@/test/support/importFixtures';
+import { buildZip, parseContent } from '@/test/support/importFixtures';
 import { startStore } from '@/test/support/startStore';
 import { buildPhotoFile, listMemories, readZip, runExport, runImport } from '@/test/support/transfer';
 import { addDays } from '@/utils/dates';
 import { memorySchema } from '@/utils/schemas';
 import { sanitizeText } from '@/utils/text';
+
+import { previewImport } from './importJournal';
 
 async function exportZip(options, photoFiles = []) {
   const application = await startStore({ isPremium: true, ...options });
@@ -211,4 +214,25 @@ test('lists a memory whose photo id is a path, and restores the rest', async () 
     entryDates: ['2022-06-14'],
     skippedItems: [{ reason: 'brokenEntry', source: 'memories.json #1' }],
   });
+});
+
+test('queues the download of a photo that the export lacks', async () => {
+  const { photo } = buildPhotoFile();
+  const zip = await exportZip({ memories: [buildMemory({ photos: [photo] })] });
+  const application = await startStore();
+
+  await runImport(application, zip);
+
+  expect(await getNextDownloads(application.services.database, [], 10)).toEqual([photo]);
+});
+
+test('previews the years of personal memories only', async () => {
+  const zip = await exportZip({
+    memories: [buildMemory(), buildMemory({ kind: 'event', date: '1054-07-04' })],
+  });
+  const { store } = await startStore();
+
+  const preview = await store.dispatch(previewImport(await parseContent(zip)));
+
+  expect(preview.countsByYear).toEqual(new Map([[2022, 1]]));
 });

@@ -1,5 +1,6 @@
 import { getReferencedPhotoIds } from '@/services/database/memoryPurge';
 import { restoreConflicts, restoreMemories, restoreRelations } from '@/services/database/transferCommands';
+import { enqueuePhotoDownloads } from '@/services/sync/photoQueues';
 import type { Services } from '@/services/types';
 import type { Photo } from '@/types/journal';
 import { yieldToEventLoop } from '@/utils/transfer/checkpoint';
@@ -76,4 +77,9 @@ async function restoreAbsentPhotos(
     await yieldToEventLoop(signal);
     await storePhoto();
   }
+  // Sync does not apply a version that the phone already has, so it would not queue these itself.
+  await enqueuePhotoDownloads(
+    services.database,
+    absentPhotos.filter(({ id }) => !services.photos.getPhotoUri(id)),
+  );
 }

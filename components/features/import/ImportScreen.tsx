@@ -6,7 +6,6 @@ import { Button } from '@/components/ui/Button';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { useGetDateCountsQuery } from '@/store/api/memoryEndpoints';
 import type { RootScreenProps } from '@/types/navigation';
-import { countByYear } from '@/utils/transfer/countByYear';
 
 import { ImportDetails } from './ImportDetails';
 import { ImportOutcome } from './ImportOutcome';
@@ -67,7 +66,7 @@ export function ImportScreen({ navigation }: RootScreenProps<'Import'>): ReactNo
             stamp={t(`formats.${journal.format}`)}
             headline={count > 0 ? t('import.newEntryCount', { count }) : t('import.nothingNew')}
             photoCount={summary.photoCount}
-            countsByYear={countByYear(summary.entryDates)}
+            countsByYear={summary.countsByYear}
           />
           <ImportDetails
             journal={journal}

@@ -6,11 +6,10 @@ import { useServices } from '@/hooks/useServices';
 import type { PickedFile } from '@/services/transferFiles/types';
 import { useAppDispatch } from '@/store/hooks';
 import type { ImportResult } from '@/store/transfer/importInBatches';
-import { importJournal, previewImport } from '@/store/transfer/importJournal';
+import { importJournal, previewImport, type ImportPreview } from '@/store/transfer/importJournal';
 import { throwIfCancelled, waitUnlessCancelled, yieldToEventLoop } from '@/utils/transfer/checkpoint';
 import { getInterruption, type ImportRefusalReason, ImportRefusedError } from '@/utils/transfer/errors';
 import { parseJournal } from '@/utils/transfer/parseJournal';
-import type { ImportSummary } from '@/utils/transfer/planImport';
 import type { ParsedJournal, TransferProgress } from '@/utils/transfer/types';
 
 import { useCancellableTask } from '@/hooks/useCancellableTask';
@@ -23,7 +22,7 @@ export interface ImportFailure {
 export type ImportState =
   | { step: 'choosing'; failure?: ImportFailure }
   | { step: 'reading' }
-  | { step: 'previewing'; journal: ParsedJournal; summary: ImportSummary }
+  | { step: 'previewing'; journal: ParsedJournal; summary: ImportPreview }
   | { step: 'importing'; progress: TransferProgress }
   | { step: 'finished'; journal: ParsedJournal; result: ImportResult };
 
