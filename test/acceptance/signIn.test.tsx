@@ -3,12 +3,12 @@ import { BackHandler } from 'react-native';
 
 import { getBinding, replaceBinding } from '@/services/sync/syncState';
 import { buildMemory } from '@/test/factories';
+import { pressButton } from '@/test/support/editorActions';
 import { renderApplication } from '@/test/support/renderApplication';
 import { TEST_EMAIL } from '@/test/support/sync/createSyncClient';
 
 const OTHER_BINDING = { serverUrl: 'https://old.example.com', accountId: 'old', email: 'old@example.com' };
 
-const pressButton = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }));
 const fillField = async (label: string, text: string) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
 

@@ -91,7 +91,7 @@ export function WheelScreen(): ReactNode {
         >
           <PreviewCard monthDay={previewMonthDay} content={content} onTurnToDay={motion.turnToDay} />
         </CardStack>
-        {dateCounts?.length === 0 && (
+        {dateCounts?.every(({ personalCount }) => personalCount === 0) && (
           <Button
             variant="text"
             icon="download"
