@@ -23,7 +23,7 @@ export async function openEditor() {
   await findEditorTitle();
 }
 
-export async function chooseDate(date: string) {
+async function chooseDate(date: string) {
   const [year, month] = date.split('-');
   await pressButton(/^Date: /);
   await fireEvent.press(screen.getByRole('radio', { name: /^\d{4}$/ }));
