@@ -43,6 +43,16 @@ test('a swipe changes the step', async () => {
   expect(screen.getByLabelText('Step 2 of 5')).toBeVisible();
 });
 
+test('a scroll past an earlier step keeps the step that Continue chose', async () => {
+  await renderStep(3);
+  const pager = screen.getByTestId('onboarding-pager');
+  await fireEvent(pager, 'layout', { nativeEvent: { layout: { width: 390 } } });
+
+  await fireEvent.scroll(pager, { nativeEvent: { contentOffset: { x: 390 } } });
+
+  expect(screen.getByLabelText('Step 4 of 5')).toBeVisible();
+});
+
 test('Back returns to the previous step', async () => {
   await renderStep(1);
 

@@ -18,18 +18,20 @@ export function useStepPager(): StepPager {
   const [{ width, height }, setPageSize] = useState<StepPager['pageSize']>({ width: windowWidth });
   const [stepIndex, setStepIndex] = useState(0);
   const scrollViewRef = useRef<ScrollView>(null);
-  const nearestIndexRef = useRef(0);
+  /** The destination of the animated scroll in progress. */
+  const targetIndexRef = useRef<number | null>(null);
 
   function showStep(index: number): void {
     setStepIndex(index);
+    targetIndexRef.current = index;
     scrollViewRef.current?.scrollTo({ x: index * width, animated: !isMotionReduced });
   }
 
   function handleScroll(offset: number): void {
-    // The first half of an animated scroll is still nearest to the previous step, and must not select it again.
     const nearestIndex = Math.round(offset / width);
-    if (nearestIndex !== nearestIndexRef.current) setStepIndex(nearestIndex);
-    nearestIndexRef.current = nearestIndex;
+    if (nearestIndex === targetIndexRef.current) targetIndexRef.current = null;
+    // An animated scroll passes other steps, and must not select them.
+    if (targetIndexRef.current === null) setStepIndex(nearestIndex);
   }
 
   useAndroidBack(() => showStep(stepIndex - 1), stepIndex > 0);
@@ -49,6 +51,9 @@ export function useStepPager(): StepPager {
       keyboardShouldPersistTaps: 'handled',
       scrollEventThrottle: 16,
       onLayout: ({ nativeEvent }) => setPageSize(nativeEvent.layout),
+      onScrollBeginDrag: () => {
+        targetIndexRef.current = null;
+      },
       onScroll: ({ nativeEvent }) => handleScroll(nativeEvent.contentOffset.x),
     },
   };
