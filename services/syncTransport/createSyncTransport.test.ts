@@ -5,13 +5,11 @@ const OPEN = 1;
 
 function openSocket(readyState) {
   const nativeSocket = { readyState, CONNECTING, close: jest.fn() };
-  jest.spyOn(globalThis, 'WebSocket').mockImplementation(() => nativeSocket);
+  globalThis.WebSocket = jest.fn(() => nativeSocket);
   const handlers = { onOpen: jest.fn(), onMessage: jest.fn(), onClose: jest.fn() };
   const socket = createSyncTransport().openSocket('wss://journal.example.com/live', handlers);
   return { socket, nativeSocket };
 }
-
-afterEach(() => jest.restoreAllMocks());
 
 test('closes an open socket at once', () => {
   const { socket, nativeSocket } = openSocket(OPEN);

@@ -12,7 +12,7 @@ export function auditScreen(page: Page): Promise<string[]> {
       '[tabindex="0"]',
       ...controlRoles.map((role) => `[role=${role}]`),
     ];
-    const root = [...document.querySelectorAll('[role=dialog]')].at(-1) ?? document.body;
+    const root = [...document.querySelectorAll('[aria-modal=true]')].at(-1) ?? document.body;
     const problems: string[] = [];
 
     function findExposedElements(selector: string) {

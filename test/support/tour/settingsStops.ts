@@ -1,4 +1,4 @@
-import { setPageVisibility, setSwitches } from '../preview';
+import { expect, setPageVisibility, setSwitches } from '../preview';
 import type { ApiServer } from '../sync/startApiServer';
 import type { Tour } from './createTour';
 
@@ -100,6 +100,7 @@ export async function lockJournal({ page, clickButton, clickSwitch, getControl, 
   await setSwitches(page, { authentication: 'cancel' });
   await setPageVisibility(page, 'hidden');
   await setPageVisibility(page, 'visible');
+  await expect(getControl('button', 'appLock.locked.unlock')).toBeEnabled();
   await recordStop('app-lock', 'appLock.locked.title');
   await setSwitches(page, { authentication: 'succeed' });
   await clickButton('appLock.locked.unlock');
