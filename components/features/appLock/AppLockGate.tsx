@@ -23,14 +23,14 @@ export function AppLockGate({ children }: { children: ReactNode }): ReactNode {
   }, [isLocked]);
 
   return (
-    <ContentHiddenContext value={isContentHidden}>
+    <>
       <View collapsable={false} aria-hidden={isCovered} style={[styles.fill, isCovered && styles.covered]}>
-        {hasBeenUnlocked && children}
+        <ContentHiddenContext value={isContentHidden}>{hasBeenUnlocked && children}</ContentHiddenContext>
       </View>
       {isCovered && (
         <View style={StyleSheet.absoluteFill}>{isLocked ? <ModalLockScreen /> : <LockCover />}</View>
       )}
-    </ContentHiddenContext>
+    </>
   );
 }
 

@@ -1,4 +1,3 @@
-import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -9,6 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { Medallion } from '@/components/ui/Medallion';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useToday } from '@/hooks/useToday';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { authenticate } from '@/store/slices/appLock/authenticate';
@@ -34,10 +34,10 @@ export function LockScreen(): ReactNode {
   const { isAuthenticating, lastResult } = useAppSelector((state) => state.appLock);
   const dialSize = Math.min(useWindowDimensions().height * DIAL_HEIGHT_FRACTION, MAX_DIAL_SIZE);
   const hasFailed = lastResult === 'failed' && !isAuthenticating;
+  useAnnouncement(hasFailed ? t('failed') : undefined);
 
   return (
     <Screen background="enamel" isPadded>
-      <StatusBar style="light" />
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <View style={styles.dial}>
           <StaticDial size={dialSize} dateCounts={undefined} monthDay={getMonthDay(today)} />
@@ -47,7 +47,6 @@ export function LockScreen(): ReactNode {
           {t('locked.title')}
         </Text>
         <Text
-          aria-live="polite"
           variant="note"
           tone={hasFailed ? 'highlight' : 'inverseSecondary'}
           align="center"

@@ -6,6 +6,7 @@ import { StaticDial } from '@/components/shared/dial/StaticDial';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { radii, spacing } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsShortWindow } from '@/hooks/useIsShortWindow';
@@ -29,10 +30,13 @@ interface SeasonTextProps {
 function SeasonText({ season, firstYear, lastYear }: SeasonTextProps): ReactNode {
   const { t } = useTranslation('search');
   const { formatMonthDay, monthNames } = useDateFormatter();
+  const countLabel = t('matchCount', { count: season.matchCount });
+  useAnnouncement(countLabel);
+
   return (
-    <View accessible aria-live="polite" style={styles.texts}>
+    <View accessible style={styles.texts}>
       <Text variant="sectionLabel" tone="highlight">
-        {t('matchCount', { count: season.matchCount })}
+        {countLabel}
       </Text>
       <Text variant="cardTitle" tone="inverse">
         {t(`season.${season.kind}`, {
