@@ -1,5 +1,8 @@
+import fc from 'fast-check';
+
 import { buildCategory, buildMemory } from '@/test/factories';
 import { createTestDatabase } from '@/test/fakes/createTestDatabase';
+import { PROPERTY_OPTIONS } from '@/test/support/arbitraries';
 
 import { getDateCounts, getDayMemories, getMemory } from './memoryQueries';
 import { categoryTable, memoryTable } from './tables';
@@ -42,4 +45,27 @@ test('counts personal, event and resurfacing memories per date', async () => {
   expect(await getDateCounts(database)).toEqual([
     { date, personalCount: 2, eventCount: 1, resurfacingCount: 1 },
   ]);
+});
+
+test('the date counts equal a recount after any sequence of writes', async () => {
+  const database = await createTestDatabase();
+  const writeArbitrary = fc.record({
+    id: fc.constantFrom('first', 'second', 'third'),
+    date: fc.constantFrom('2022-01-10', '2023-01-10'),
+    kind: fc.constantFrom('personal', 'event'),
+    isMuted: fc.boolean(),
+    deletedAt: fc.constantFrom(null, null, 1),
+    removesRow: fc.boolean(),
+  });
+  const recountSql = `SELECT date, sum(kind = 'personal') AS personalCount, sum(kind = 'event') AS eventCount,
+    sum(kind = 'personal' AND NOT isMuted) AS resurfacingCount FROM memories WHERE deletedAt IS NULL GROUP BY date`;
+
+  await fc.assert(
+    fc.asyncProperty(writeArbitrary, async ({ removesRow, ...fields }) => {
+      await memoryTable.upsert(database, [buildMemory(fields)]);
+      if (removesRow) await database.runAsync('DELETE FROM memories WHERE id = ?', [fields.id]);
+      expect(await getDateCounts(database)).toEqual(await database.getAllAsync(recountSql, []));
+    }),
+    PROPERTY_OPTIONS,
+  );
 });

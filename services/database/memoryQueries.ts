@@ -74,9 +74,7 @@ export async function getDateCounts(executor: SqlExecutor): Promise<DateCount[]>
   // One JSON value crosses the native boundary much faster than thousands of rows.
   const [row] = await executor.getAllAsync<{ counts: string }>(
     `SELECT json_group_array(json_array(date, personalCount, eventCount, resurfacingCount)) AS counts
-     FROM (SELECT date, sum(kind = 'personal') AS personalCount, sum(kind = 'event') AS eventCount,
-                  sum(kind = 'personal' AND NOT isMuted) AS resurfacingCount
-           FROM memories WHERE deletedAt IS NULL GROUP BY date ORDER BY date)`,
+     FROM (SELECT * FROM dateCounts ORDER BY date)`,
     [],
   );
   const counts: [LocalDate, number, number, number][] = JSON.parse(row!.counts);

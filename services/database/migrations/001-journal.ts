@@ -16,6 +16,19 @@ INSERT INTO categories (id, name, colour, builtIn, enabled) VALUES
   ('${BUILT_IN_CATEGORY_IDS.sports}', 'Sports', '#3F7345', 1, 1),
   ('${BUILT_IN_CATEGORY_IDS.history}', 'History', '#6A5B49', 1, 1);`;
 
+/** Adds the memory `row` to the counts of its date, or subtracts it. */
+function updateDateCounts(row: 'old' | 'new', sign: '+' | '-'): string {
+  return `
+  INSERT INTO dateCounts (date) SELECT ${row}.date WHERE ${row}.deletedAt IS NULL ON CONFLICT DO NOTHING;
+  UPDATE dateCounts SET personalCount = personalCount ${sign} (${row}.kind = 'personal'),
+                        eventCount = eventCount ${sign} (${row}.kind = 'event'),
+                        resurfacingCount = resurfacingCount ${sign} (${row}.kind = 'personal' AND NOT ${row}.isMuted)
+  WHERE date = ${row}.date AND ${row}.deletedAt IS NULL;`;
+}
+
+const DELETE_EMPTY_DATE_COUNT =
+  'DELETE FROM dateCounts WHERE date = old.date AND personalCount + eventCount = 0;';
+
 /** There are no foreign keys: synced records can arrive in any order. */
 export const JOURNAL_MIGRATION = `
 CREATE TABLE memories (
@@ -45,6 +58,19 @@ CREATE INDEX memoriesByPlace ON memories (placeId, deletedAt, date) WHERE placeI
 CREATE INDEX memoriesWithPhotos ON memories (photos) WHERE photos != '[]';
 CREATE INDEX mutedMemories ON memories (date) WHERE isMuted = 1 AND deletedAt IS NULL;
 CREATE INDEX retainedMemories ON memories (retainedUntil) WHERE retainedUntil IS NOT NULL;
+
+-- The dial and reminders read these after every write, so triggers keep them instead of a scan of all memories.
+CREATE TABLE dateCounts (
+  date TEXT PRIMARY KEY,
+  personalCount INTEGER NOT NULL DEFAULT 0,
+  eventCount INTEGER NOT NULL DEFAULT 0,
+  resurfacingCount INTEGER NOT NULL DEFAULT 0
+) WITHOUT ROWID;
+CREATE TRIGGER dateCountsInsert AFTER INSERT ON memories BEGIN ${updateDateCounts('new', '+')} END;
+CREATE TRIGGER dateCountsUpdate AFTER UPDATE OF date, kind, isMuted, deletedAt ON memories
+BEGIN ${updateDateCounts('old', '-')} ${updateDateCounts('new', '+')} ${DELETE_EMPTY_DATE_COUNT} END;
+CREATE TRIGGER dateCountsDelete AFTER DELETE ON memories
+BEGIN ${updateDateCounts('old', '-')} ${DELETE_EMPTY_DATE_COUNT} END;
 
 CREATE TABLE categories (
   id TEXT PRIMARY KEY NOT NULL,
