@@ -40,6 +40,9 @@ const createPlatformProject = (platform) => ({
 
 module.exports = {
   testTimeout: 180_000,
+  maxWorkers: '100%',
+  // Each test file that renders the app leaves its modules in the worker's memory.
+  workerIdleMemoryLimit: '1500MB',
   projects: [
     createPlatformProject('ios'),
     createPlatformProject('android'),
