@@ -44,6 +44,13 @@ def test_photo_of_another_account_is_not_found(phone, other_account):
     assert get_error(other_account.download_photo(photo_id)) == (404, "photo_not_found")
 
 
+def test_lookup_lists_a_photo_of_another_account_as_missing(phone, other_account):
+    photo_id = str(uuid4())
+    phone.upload_photo(photo_id, JPEG).raise_for_status()
+
+    assert other_account.find_missing_photo_ids([photo_id]) == [photo_id]
+
+
 def test_each_account_stores_its_own_bytes_for_a_photo_id(phone, other_account):
     photo_id = uuid4()
     phone.upload_photo(photo_id, JPEG)

@@ -85,3 +85,45 @@ def test_quota_refuses_new_photos_but_not_retries(restricted_server, phone, phot
 
     assert get_error(phone.upload_photo(uuid4(), JPEG)) == (403, "quota_exceeded")
     assert phone.upload_photo(photo_id, JPEG * 2).status_code == 200
+
+
+def test_lookup_lists_only_missing_photos(phone):
+    first_id, uploaded_id, last_id = (str(uuid4()) for _ in range(3))
+    phone.upload_photo(uploaded_id, JPEG)
+
+    assert phone.find_missing_photo_ids([first_id, uploaded_id, last_id]) == [first_id, last_id]
+
+
+def test_lookup_lists_a_photo_whose_file_is_missing(deployment, phone, photo_id):
+    phone.upload_photo(photo_id, JPEG)
+    deployment.list_media_files(phone.account_id)[0].unlink()
+
+    assert phone.find_missing_photo_ids([photo_id]) == [str(photo_id)]
+
+
+def test_lookup_lists_a_photo_whose_row_is_missing(deployment, phone, photo_id):
+    phone.upload_photo(photo_id, JPEG)
+    deployment.execute_sql("DELETE FROM photos WHERE id = %s", [photo_id])
+
+    assert phone.find_missing_photo_ids([photo_id]) == [str(photo_id)]
+
+
+@pytest.mark.parametrize("id_count", [0, 500])
+def test_lookup_accepts_up_to_500_ids(phone, id_count):
+    photo_ids = [str(uuid4()) for _ in range(id_count)]
+
+    assert phone.find_missing_photo_ids(photo_ids) == photo_ids
+
+
+def test_lookup_refuses_501_ids(phone):
+    response = phone.post_photo_lookup(uuid4() for _ in range(501))
+
+    assert get_error(response) == (422, "invalid_request")
+
+
+def test_lookup_refuses_an_id_that_is_not_a_uuid(phone):
+    assert get_error(phone.post_photo_lookup(["a.jpg"])) == (422, "invalid_request")
+
+
+def test_lookup_refuses_a_body_over_32_kib(phone):
+    assert phone.post_photo_lookup(["a" * 32 * 1024]).status_code == 413

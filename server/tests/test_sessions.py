@@ -9,6 +9,7 @@ from tests.support.factories import JPEG, build_memory
 
 PROTECTED_ROUTES = [
     ("POST", "/sync"),
+    ("POST", "/media/missing"),
     ("PUT", f"/media/{uuid4()}"),
     ("GET", f"/media/{uuid4()}"),
     ("POST", "/auth/renew"),

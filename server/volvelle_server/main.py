@@ -15,6 +15,7 @@ from volvelle_server.apps.accounts.router import router as accounts_router
 from volvelle_server.apps.health.router import router as health_router
 from volvelle_server.apps.live_updates.router import router as live_updates_router
 from volvelle_server.apps.live_updates.service import NoticeRelay
+from volvelle_server.apps.media.router import lookup_router as media_lookup_router
 from volvelle_server.apps.media.router import router as media_router
 from volvelle_server.apps.media.storage import PhotoStorage
 from volvelle_server.apps.purge.service import schedule_purge
@@ -23,7 +24,14 @@ from volvelle_server.config.database import Database
 from volvelle_server.config.errors import register_error_handlers
 from volvelle_server.config.settings import Settings
 
-ROUTERS = (health_router, accounts_router, sync_router, media_router, live_updates_router)
+ROUTERS = (
+    health_router,
+    accounts_router,
+    sync_router,
+    media_lookup_router,
+    media_router,
+    live_updates_router,
+)
 MAX_WEBSOCKET_MESSAGE_BYTES = 4096
 # Longer than the idle timeout of clients and proxies, which then close a connection first.
 KEEP_ALIVE_TIMEOUT_SECONDS = 125

@@ -18,6 +18,7 @@ const healthSchema = z.object({ service: z.literal('volvelle'), protocolVersion:
 const codeSchema = z.object({ expiresInSeconds: z.number(), resendAfterSeconds: z.number() });
 const sessionSchema = z.object({ token: z.string(), accountId: z.string(), expiresAt: z.number() });
 const photoSchema = z.object({ sha256: z.string() });
+const missingPhotosSchema = z.object({ missingPhotoIds: z.array(z.string()) });
 const syncSchema = z.object({
   results: z.array(z.unknown()),
   changes: z.array(z.unknown()),
@@ -34,7 +35,8 @@ export interface ApiClient {
   revokeSession(): Promise<void>;
   deleteAccount(): Promise<void>;
   exchangeChanges(cursor: string | null, changes: SyncRecord[]): Promise<ApiSchemas['SyncResponse']>;
-  hasPhoto(photoId: string): Promise<boolean>;
+  /** Resolves to the `photoIds` (at most 500) that the account has no file for. */
+  findMissingPhotoIds(photoIds: string[]): Promise<string[]>;
   uploadPhoto(photoId: string, bytes: Uint8Array): Promise<void>;
   /** Resolves to null if the photo is not uploaded yet. */
   downloadPhoto(photoId: string): Promise<Uint8Array<ArrayBuffer> | null>;
@@ -82,21 +84,6 @@ export function createApiClient(transport: SyncTransport, options: ApiClientOpti
     return sendRequest(send, { isValid, timeoutMs, signal: options.signal });
   }
 
-  async function getPhoto(photoId: string, headers = {}): Promise<Uint8Array<ArrayBuffer> | null> {
-    const params = { path: { photoId } };
-    try {
-      const content = await request(
-        (signal) => client.GET('/media/{photoId}', { params, headers, parseAs: 'arrayBuffer', signal }),
-        isJpeg,
-        TRANSFER_TIMEOUT_MS,
-      );
-      return new Uint8Array(content);
-    } catch (error) {
-      if (hasErrorCode(error, 'photo_not_found')) return null;
-      throw error;
-    }
-  }
-
   return {
     async checkServer() {
       const health = await request(
@@ -130,8 +117,27 @@ export function createApiClient(transport: SyncTransport, options: ApiClientOpti
         (data) => matchesSchema(syncSchema)(data) && data.results.length === changes.length,
         TRANSFER_TIMEOUT_MS,
       ),
-    hasPhoto: async (photoId) => (await getPhoto(photoId, { Range: 'bytes=0-0' })) !== null,
-    downloadPhoto: (photoId) => getPhoto(photoId),
+    async findMissingPhotoIds(photoIds) {
+      const { missingPhotoIds } = await request(
+        (signal) => client.POST('/media/missing', { body: { photoIds }, signal }),
+        matchesSchema(missingPhotosSchema),
+      );
+      return missingPhotoIds;
+    },
+    async downloadPhoto(photoId) {
+      const params = { path: { photoId } };
+      try {
+        const content = await request(
+          (signal) => client.GET('/media/{photoId}', { params, parseAs: 'arrayBuffer', signal }),
+          isJpeg,
+          TRANSFER_TIMEOUT_MS,
+        );
+        return new Uint8Array(content);
+      } catch (error) {
+        if (hasErrorCode(error, 'photo_not_found')) return null;
+        throw error;
+      }
+    },
     async uploadPhoto(photoId, bytes) {
       const boundary = `photo-${photoId}`;
       await request(

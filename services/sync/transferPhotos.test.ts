@@ -18,11 +18,11 @@ beforeEach(async () => {
   second = await createSyncClient(server);
 });
 
-async function saveMemoryWithPhotos(count: number) {
+async function saveMemoryWithPhotos(count: number, memoryId = 'memory') {
   const photos = await Promise.all(
     Array.from({ length: count }, (_, index) => first.importPhoto(`${index}`)),
   );
-  await first.saveMemory('memory', { photos });
+  await first.saveMemory(memoryId, { photos });
   await first.syncRecords();
   return photos;
 }
@@ -47,6 +47,15 @@ test('does not upload a photo again when its memory is edited', async () => {
   await first.syncAll();
 
   expect(first.transport.requestLog.filter((request) => request.startsWith('PUT'))).toHaveLength(1);
+});
+
+test('looks up the missing photos once for each batch of 20', async () => {
+  for (const memoryId of ['first', 'second', 'third']) await saveMemoryWithPhotos(10, memoryId);
+
+  await first.transferPhotos();
+
+  const lookups = first.transport.requestLog.filter((request) => request === 'POST /media/missing');
+  expect(lookups).toHaveLength(2);
 });
 
 test('keeps a photo queued when a captive portal answers for the server', async () => {

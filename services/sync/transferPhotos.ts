@@ -31,12 +31,12 @@ async function settleTransfers(transfers: Promise<void>[]): Promise<void> {
 async function uploadPhoto(
   context: SyncContext,
   photoId: string,
+  missingIds: Set<string>,
   onUploaded?: TransferListener,
 ): Promise<void> {
   const { api, photos } = context;
   try {
-    // Only the server knows whether it has the file: it may have purged it, or been restored without it.
-    if (photos.getPhotoUri(photoId) !== null && !(await api.hasPhoto(photoId))) {
+    if (missingIds.has(photoId) && photos.getPhotoUri(photoId) !== null) {
       await api.uploadPhoto(photoId, await photos.readPhoto(photoId));
     }
   } catch (error) {
@@ -65,10 +65,13 @@ export async function uploadNextPhotos(
     await requeueUnconfirmedUploads(transaction);
     return getNextUploadIds(transaction, UPLOAD_BATCH_SIZE);
   });
+  if (photoIds.length === 0) return false;
+  // Only the server knows whether it has a file: it may have purged it, or been restored without it.
+  const missingIds = new Set(await context.api.findMissingPhotoIds(photoIds));
   for (const chunk of splitIntoChunks(photoIds, CONCURRENT_UPLOAD_COUNT)) {
-    await settleTransfers(chunk.map((photoId) => uploadPhoto(context, photoId, onUploaded)));
+    await settleTransfers(chunk.map((photoId) => uploadPhoto(context, photoId, missingIds, onUploaded)));
   }
-  if (photoIds.length === 0 || !(await syncRecords())) return false;
+  if (!(await syncRecords())) return false;
   await runSyncTransaction(context, confirmUploads);
   return true;
 }

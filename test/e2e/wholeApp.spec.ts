@@ -15,8 +15,13 @@ test('every screen is accessible, logs no warning and calls no other host', asyn
   const tour = createTour(page, 'en', async (stopName) => {
     expect.soft(await auditScreen(page), stopName).toEqual([]);
   });
+  const uploadStatuses = [];
+  page.on('response', (response) => {
+    if (response.request().method() === 'PUT') uploadStatuses.push(response.status());
+  });
 
   await runTour(tour, server);
 
+  expect(uploadStatuses).toEqual([200, 200]);
   expect(consoleProblems).toEqual([]);
 });

@@ -249,9 +249,25 @@ describe.each([
     test('shows a photo to its own account only', async () => {
       const photoId = randomUUID();
       await first.context.api.uploadPhoto(photoId, Uint8Array.of(0xff, 0xd8, 0xff, 1));
+      const otherAccount = await createClient(createEmail());
 
-      expect(await second.context.api.hasPhoto(photoId)).toBe(true);
-      expect(await (await createClient(createEmail())).context.api.hasPhoto(photoId)).toBe(false);
+      expect(await second.context.api.findMissingPhotoIds([photoId])).toEqual([]);
+      expect(await otherAccount.context.api.findMissingPhotoIds([photoId])).toEqual([photoId]);
+    });
+
+    test('lists missing photo ids in the letter case of the request', async () => {
+      const [uploadedId, missingId] = [randomUUID().toUpperCase(), randomUUID().toUpperCase()];
+      await first.context.api.uploadPhoto(uploadedId, Uint8Array.of(0xff, 0xd8, 0xff, 1));
+
+      expect(await first.context.api.findMissingPhotoIds([uploadedId, missingId])).toEqual([missingId]);
+    });
+
+    test('refuses a lookup of more than 500 photo ids', async () => {
+      const photoIds = Array.from({ length: 501 }, () => randomUUID());
+
+      await expect(first.context.api.findMissingPhotoIds(photoIds)).rejects.toMatchObject({
+        code: 'invalid_request',
+      });
     });
   });
 

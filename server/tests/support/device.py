@@ -73,6 +73,13 @@ class Device:
     def download_photo(self, photo_id):
         return self.send_request("GET", f"/media/{photo_id}")
 
+    def post_photo_lookup(self, photo_ids):
+        body = {"photoIds": [str(photo_id) for photo_id in photo_ids]}
+        return self.send_request("POST", "/media/missing", json=body)
+
+    def find_missing_photo_ids(self, photo_ids):
+        return self.post_photo_lookup(photo_ids).raise_for_status().json()["missingPhotoIds"]
+
     @contextmanager
     def listen_for_notices(self):
         with connect_websocket(self.base_url) as websocket:

@@ -122,7 +122,7 @@ export async function visitSearch({ getControl, clickButton, goBack, recordStop 
   await goBack();
 }
 
-/** Mutes one memory and deletes the other, which fills Muted memories and Recently Deleted. */
+/** Mutes the photo memory and deletes the text memory, which fills Muted memories and Recently Deleted. */
 export async function visitDay({ page, clickButton, closeSheet, goBack, recordStop }: Tour) {
   const openMemory = (title: string) => page.getByText(title).filter({ visible: true }).last().click();
   await page.getByRole('button', { name: /14.*, 2 / }).click();
@@ -135,14 +135,14 @@ export async function visitDay({ page, clickButton, closeSheet, goBack, recordSt
   await clickButton('memory.detail.share');
   await recordStop('postcard', 'postcard.share.postcard');
   await closeSheet();
-  await clickButton('memory.delete.action');
-  await recordStop('memory-delete', 'memory.delete.title');
-  await closeSheet('memory.delete.confirm');
+  await clickButton('memory.mute.action');
+  await goBack();
 
   await openMemory(TEXT_TITLE);
   await recordStop('memory-text', 'memory.detail.edit');
-  await clickButton('memory.mute.action');
-  await goBack();
+  await clickButton('memory.delete.action');
+  await recordStop('memory-delete', 'memory.delete.title');
+  await closeSheet('memory.delete.confirm');
   await clickButton('day.nextDay');
   await recordStop('day-empty', 'day.empty.title');
   await goBack();

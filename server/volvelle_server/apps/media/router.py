@@ -7,12 +7,17 @@ from starlette.datastructures import UploadFile
 
 from volvelle_server.apps.accounts.dependencies import ClaimsDependency
 from volvelle_server.apps.media.dependencies import StorageDependency
-from volvelle_server.apps.media.schemas import PhotoResponse
-from volvelle_server.apps.media.service import find_photo_path, store_photo
+from volvelle_server.apps.media.schemas import (
+    MissingPhotosRequest,
+    MissingPhotosResponse,
+    PhotoResponse,
+)
+from volvelle_server.apps.media.service import find_missing_ids, find_photo_path, store_photo
 from volvelle_server.config.dependencies import DatabaseDependency, SettingsDependency
 from volvelle_server.config.errors import ApiError, ErrorCode, describe_errors
 
 MAX_BODY_BYTES = 16 * 1024**2
+MAX_LOOKUP_BODY_BYTES = 32 * 1024
 BINARY_SCHEMA = {"type": "string", "format": "binary"}
 UPLOAD_SCHEMA = {"type": "object", "required": ["file"], "properties": {"file": BINARY_SCHEMA}}
 PHOTO_HEADERS = {
@@ -24,6 +29,27 @@ PHOTO_HEADERS = {
 PhotoId = Annotated[UUID, Path(alias="photoId")]
 
 router = APIRouter(tags=["media"], max_body_size=MAX_BODY_BYTES)
+# FastAPI parses a JSON body before authentication, so the lookup has a lower `max_body_size`.
+lookup_router = APIRouter(tags=["media"], max_body_size=MAX_LOOKUP_BODY_BYTES)
+
+
+@lookup_router.post(
+    "/media/missing",
+    responses=describe_errors(
+        ErrorCode.UNAUTHORIZED, ErrorCode.INVALID_REQUEST, max_body_size=MAX_LOOKUP_BODY_BYTES
+    ),
+)
+async def find_missing_photos(
+    body: MissingPhotosRequest,
+    claims: ClaimsDependency,
+    database: DatabaseDependency,
+    storage: StorageDependency,
+) -> MissingPhotosResponse:
+    """Return the `photoIds` for which a download would give `photo_not_found`."""
+    missing_ids = await find_missing_ids(
+        database, storage, account_id=claims.account_id, photo_ids=body.photo_ids
+    )
+    return MissingPhotosResponse(missing_photo_ids=missing_ids)
 
 
 @router.put(

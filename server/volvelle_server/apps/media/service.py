@@ -72,12 +72,30 @@ async def find_photo_path(
     database: Database, storage: PhotoStorage, *, account_id: UUID, photo_id: UUID
 ) -> Path:
     """Return the path of a committed photo, or raise `photo_not_found`."""
-    async with database.connect_autocommit() as connection:
-        sha256 = await get_stored_sha256(connection, account_id, photo_id)
-    path = storage.get_photo_path(account_id, photo_id)
-    if sha256 is None or not await asyncio.to_thread(path.is_file):
+    if not await find_stored_ids(database, storage, account_id=account_id, photo_ids=[photo_id]):
         raise ApiError(ErrorCode.PHOTO_NOT_FOUND)
-    return path
+    return storage.get_photo_path(account_id, photo_id)
+
+
+async def find_missing_ids(
+    database: Database, storage: PhotoStorage, *, account_id: UUID, photo_ids: list[str]
+) -> list[str]:
+    """Return the `photo_ids` that are not stored, unnormalized: clients compare them as strings."""
+    stored_ids = await find_stored_ids(
+        database, storage, account_id=account_id, photo_ids=list(map(UUID, photo_ids))
+    )
+    return [photo_id for photo_id in photo_ids if UUID(photo_id) not in stored_ids]
+
+
+async def find_stored_ids(
+    database: Database, storage: PhotoStorage, *, account_id: UUID, photo_ids: list[UUID]
+) -> set[UUID]:
+    """Return the `photo_ids` that have both a committed row and a file."""
+    async with database.connect_autocommit() as connection:
+        committed_ids = await connection.scalars(
+            select(Photo.id).where(Photo.account_id == account_id, Photo.id.in_(photo_ids))
+        )
+    return await asyncio.to_thread(storage.find_ids_with_file, account_id, committed_ids.all())
 
 
 async def get_stored_sha256(

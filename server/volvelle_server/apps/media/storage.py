@@ -21,6 +21,13 @@ class PhotoStorage:
     def get_photo_path(self, account_id: UUID, photo_id: UUID) -> Path:
         return self._media_directory / str(account_id) / f"{photo_id}.jpg"
 
+    def find_ids_with_file(self, account_id: UUID, photo_ids: Iterable[UUID]) -> set[UUID]:
+        return {
+            photo_id
+            for photo_id in photo_ids
+            if self.get_photo_path(account_id, photo_id).is_file()
+        }
+
     def generate_temporary_path(self) -> Path:
         return self._temporary_directory / str(uuid4())
 

@@ -39,6 +39,7 @@ CalendarDate = Annotated[
 ]
 PixelCount = Annotated[int, Field(ge=1, le=MAX_SAFE_INTEGER)]
 Url = Annotated[str, Field(max_length=2000), SANITIZED]
+UuidString = Annotated[str, Field(pattern=r"^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$")]
 
 
 class StoredSchema(Schema):
@@ -48,7 +49,7 @@ class StoredSchema(Schema):
 
 
 class PhotoData(StoredSchema):
-    id: str = Field(pattern=r"^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$")
+    id: UuidString
     width: PixelCount
     height: PixelCount
     sha256: str = Field(pattern=r"^[0-9a-fA-F]{64}$")
