@@ -21,7 +21,7 @@ export const SWITCH_OPTIONS = {
   calendar: ['granted', 'slow', 'denied', 'cloudOnly'],
   authentication: ['succeed', 'cancel', 'fail', 'unavailable'],
   share: ['none', 'text', 'link', 'song', 'images', 'tooManyImages', 'tooLong', 'unsupported'],
-  storage: ['available', 'slow', 'full', 'failing', 'unopenable'],
+  storage: ['available', 'slow', 'pending', 'full', 'failing', 'unopenable'],
 } as const;
 
 export type SwitchName = keyof typeof SWITCH_OPTIONS;

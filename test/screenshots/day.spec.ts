@@ -27,8 +27,9 @@ test('Day when empty, loading and unreadable', async ({ page }) => {
   await expect(page.getByText('This day didn’t load')).toBeVisible();
   await captureScreenshots(page, 'day-error');
 
-  await setSwitches(page, { storage: 'slow' });
+  await setSwitches(page, { storage: 'pending' });
   await page.getByRole('button', { name: 'Next day' }).click();
+  await expect(page.getByRole('progressbar').first()).toBeVisible();
   await captureScreenshots(page, 'day-loading');
 });
 

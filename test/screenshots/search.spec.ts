@@ -11,7 +11,7 @@ test('Search', async ({ page }) => {
   await expect(page.getByText('The search didn’t finish')).toBeVisible();
   await captureScreenshots(page, 'search-error');
 
-  await setSwitches(page, { storage: 'slow' });
+  await setSwitches(page, { storage: 'pending' });
   await page.getByRole('button', { name: 'Try again' }).click();
   await captureScreenshots(page, 'search-loading');
 
@@ -22,6 +22,10 @@ test('Search', async ({ page }) => {
   await searchField.fill('the');
   await expect(page.getByText('Spread across the year')).toBeVisible();
   await captureScreenshots(page, 'search-many-results');
+
+  await page.getByRole('checkbox', { name: 'Year' }).click();
+  await captureScreenshots(page, 'search-year');
+  await page.getByRole('radio', { name: 'Any year' }).click();
 
   await searchField.fill('hydra');
   await page.getByRole('checkbox', { name: 'Photo' }).click();

@@ -41,9 +41,9 @@ test('Shuffle without past memories', async ({ page }) => {
 
 test('Shuffle while loading and when unreadable', async ({ page }) => {
   await openPreview(page, '/settings');
-  await setSwitches(page, { storage: 'slow' });
+  await setSwitches(page, { storage: 'pending' });
   await page.getByRole('tab', { name: 'Shuffle' }).click();
-  await page.screenshot({ path: 'screenshots/shuffle-loading.png' });
+  await captureScreenshots(page, 'shuffle-loading');
 
   await setSwitches(page, { storage: 'available' });
   await getTopCard(page).waitFor();

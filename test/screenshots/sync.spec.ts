@@ -1,6 +1,6 @@
 import { captureScreenshots } from '@/test/support/captureScreenshots';
-import { clickButton } from '@/test/support/editorSteps';
-import { expect, openPreview, setSwitches } from '@/test/support/preview';
+import { clickButton, getEditorInput, openEditor } from '@/test/support/editorSteps';
+import { expect, openPreview, setPageVisibility, setSwitches } from '@/test/support/preview';
 import { createNodeTransport } from '@/test/support/sync/createNodeTransport';
 import { createSyncClient, TEST_EMAIL } from '@/test/support/sync/createSyncClient';
 import { fillField, signIn, test } from '@/test/support/sync/signInSteps';
@@ -63,6 +63,10 @@ test('sync status', async ({ page, server }) => {
   await clickButton(page, 'Back');
   await page.getByRole('switch', { name: 'Cloud sync' }).scrollIntoViewIfNeeded();
   await captureScreenshots(page, 'sync-settings');
+
+  await clickButton(page, 'Erase everything on this phone');
+  await expect(page.getByText('Every change has synced')).toBeVisible();
+  await captureScreenshots(page, 'erase-synced');
 });
 
 test('conflicts', async ({ page, server }) => {
@@ -95,4 +99,41 @@ test('conflicts', async ({ page, server }) => {
   await clickButton(page, 'Recently Deleted');
   await expect(page.getByText('Walk to the monastery')).toBeVisible();
   await captureScreenshots(page, 'sync-orphaned-conflicts');
+});
+
+test('the erase warning with unsynced changes', async ({ page, server }) => {
+  await openPreview(page, '/settings', { ...PREMIUM, journal: 'empty' });
+  await signIn(page, server, TEST_EMAIL);
+  await openPreview(page, '/settings', { ...PREMIUM, journal: 'empty', offline: 'true' });
+  await openEditor(page);
+  await getEditorInput(page, 'Title').fill('Swifts over the allotments');
+  await clickButton(page, 'Save');
+  await clickButton(page, 'Erase everything on this phone');
+  await expect(page.getByText(/^\d+ changes? ha(s|ve)n’t synced/)).toBeVisible();
+  await captureScreenshots(page, 'erase-unsynced');
+});
+
+test('the Editor for a memory that another phone deleted', async ({ page, server }) => {
+  const otherClient = await createSyncClient(server, { transport: createNodeTransport() });
+  await otherClient.saveMemory('walk', { title: 'Walk to the monastery' });
+  await otherClient.syncAll();
+  const switches = { ...PREMIUM, journal: 'empty' } as const;
+  await openPreview(page, '/settings', switches);
+  await signIn(page, server, TEST_EMAIL);
+  await openPreview(page, '/memory/walk', switches);
+  await expect(page.getByRole('heading', { name: 'Walk to the monastery' })).toBeVisible();
+
+  // The failed read keeps the Editor open without a session until the deletion has synced.
+  await setSwitches(page, { storage: 'failing', offline: 'true' });
+  await clickButton(page, /^Edit/);
+  await expect(page.getByText('The page didn’t open')).toBeVisible();
+  await otherClient.deleteMemory('walk');
+  await otherClient.syncAll();
+  await setSwitches(page, { storage: 'available', offline: 'false' });
+  await setPageVisibility(page, 'hidden');
+  await setPageVisibility(page, 'visible');
+  await expect(page.getByText('This memory isn’t here')).toBeAttached();
+  await clickButton(page, 'Try again');
+  await expect(page.getByRole('button', { name: 'Start a new memory' })).toBeVisible();
+  await captureScreenshots(page, 'editor-not-found');
 });

@@ -79,6 +79,10 @@ test('export with Premium', async ({ page }) => {
 
   await setSwitches(page, { storage: 'slow' });
   await pressButton(page, 'Export everything');
+  await pressButton(page, 'Cancel');
+  await captureWhenVisible(page, 'Export cancelled', 'export-cancelled');
+
+  await pressButton(page, 'Export everything');
   await captureWhenVisible(page, 'Packing your journal', 'export-progress');
 
   await setSwitches(page, { storage: 'available' });
@@ -92,6 +96,11 @@ test('export after Premium lapses', async ({ page }) => {
   await setPageVisibility(page, 'visible');
   await pressButton(page, 'Continue for free');
   await captureWhenVisible(page, 'Export with Premium', 'export-locked');
+});
+
+test('export when the journal cannot be read', async ({ page }) => {
+  await openFromSettings(page, 'Export', { premium: 'yearly', storage: 'failing' });
+  await captureWhenVisible(page, 'Your journal didn’t open', 'export-error');
 });
 
 test('export of an empty journal', async ({ page }) => {

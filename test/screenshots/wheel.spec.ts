@@ -52,10 +52,9 @@ test('the Wheel on a day without anniversaries', async ({ page }) => {
 });
 
 test('the Wheel while the journal loads', async ({ page }) => {
-  await openPreview(page, '/', { storage: 'slow' });
+  await openPreview(page, '/', { storage: 'pending' });
   await page.getByTestId('preview-card').locator('[aria-busy="true"]').waitFor();
-  // The state ends before four variants could be captured.
-  await page.screenshot({ path: 'screenshots/wheel-loading.png' });
+  await captureScreenshots(page, 'wheel-loading');
 });
 
 test('the Wheel when the journal cannot be read', async ({ page }) => {

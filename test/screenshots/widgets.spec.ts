@@ -30,3 +30,17 @@ test('widget help with an empty journal', async ({ page }) => {
   await expect(page.getByText('A blank page')).toBeVisible();
   await captureScreenshots(page, 'widgets-empty');
 });
+
+test('widget help when the journal cannot be read', async ({ page }) => {
+  await openWidgets(page, { storage: 'failing' });
+  await expect(page.getByText('The previews couldn’t be read')).toBeVisible();
+  await captureScreenshots(page, 'widgets-error');
+});
+
+test('widget help with App lock on', async ({ page }) => {
+  await openPreview(page, '/settings', { premium: 'yearly' });
+  await page.getByRole('switch', { name: 'App lock' }).click();
+  await page.getByRole('button', { name: 'Widgets' }).click();
+  await expect(page.getByText('Kept private')).toBeVisible();
+  await captureScreenshots(page, 'widgets-app-lock');
+});
