@@ -27,7 +27,15 @@ const sharedConfig = {
   ],
 };
 
-const createPlatformProject = (platform) => ({
+/** Tests of code with no platform branch. The iOS project runs them, and the Android project does not repeat them. */
+const PLATFORM_INDEPENDENT_TESTS = [
+  '<rootDir>/utils/',
+  '<rootDir>/services/database/(?!openDatabase)',
+  '<rootDir>/store/(?!listeners/appLock)',
+  '<rootDir>/components/features/(?!appLock|onboarding|paywall|widgets)',
+];
+
+const createPlatformProject = (platform, ignoredPatterns = []) => ({
   ...sharedConfig,
   displayName: platform,
   preset: `jest-expo/${platform}`,
@@ -35,7 +43,7 @@ const createPlatformProject = (platform) => ({
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/support/setUpJest.ts'],
   testMatch: ['<rootDir>/**/*.test.{ts,tsx}'],
-  testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/integration/'],
+  testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/integration/', ...ignoredPatterns],
 });
 
 module.exports = {
@@ -45,7 +53,7 @@ module.exports = {
   workerIdleMemoryLimit: '1500MB',
   projects: [
     createPlatformProject('ios'),
-    createPlatformProject('android'),
+    createPlatformProject('android', PLATFORM_INDEPENDENT_TESTS),
     {
       // These tests use real sockets and processes, which the phone presets replace with mocks.
       ...sharedConfig,
