@@ -42,6 +42,10 @@ export function showToast(options: ToastOptions): void {
   AccessibilityInfo.announceForAccessibility(options.message);
 }
 
+export function hideToast(): void {
+  Toast.hide();
+}
+
 function ToastMessage({ message, tone = 'info', action }: ToastOptions): ReactNode {
   const styles = useStyles();
   return (
@@ -57,7 +61,7 @@ function ToastMessage({ message, tone = 'info', action }: ToastOptions): ReactNo
           tone={tone === 'error' ? 'inverse' : 'highlight'}
           label={action.label}
           onPress={() => {
-            Toast.hide();
+            hideToast();
             action.onPress();
           }}
           style={styles.action}

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '@/components/ui/Toast';
+import { hideToast, showToast } from '@/components/ui/Toast';
 import { useHaptics } from '@/hooks/useHaptics';
 import { useAppSelector } from '@/store/hooks';
 import { selectIsPremium } from '@/store/slices/entitlement/entitlementSlice';
@@ -17,6 +17,9 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
   const haptics = useHaptics();
   const isPremium = useAppSelector(selectIsPremium);
   const flow = usePurchaseFlow();
+
+  // A toast from the previous screen would cover the main button.
+  useEffect(hideToast, []);
 
   // A purchase for one feature returns at once to the action that needed it.
   const handleGranted = useEffectEvent(() => {
