@@ -6,6 +6,8 @@ import { DEGREES_PER_DAY } from '@/utils/dial/geometry';
 
 /** The day index of 14 June. */
 const TODAY_POSITION = 165;
+/** A label's line is twice as high as its window: half of the shown one is visible, and a quarter of a neighbour. */
+const SHOWN_LABEL_RATIO = 0.45;
 const FLING_DRAG_DAY_COUNT = 80;
 const MAX_FLING_DURATION_MS = 3000;
 
@@ -55,8 +57,8 @@ test('the hub shows the day under the pointer', async ({ page }) => {
 
   await dragDial(page, 41);
 
-  await expect(getDial(page).getByText('July', { exact: true })).toBeInViewport({ ratio: 0.9 });
-  await expect(getDial(page).getByText('25', { exact: true })).toBeInViewport({ ratio: 0.9 });
+  await expect(getDial(page).getByText('July', { exact: true })).toBeInViewport({ ratio: SHOWN_LABEL_RATIO });
+  await expect(getDial(page).getByText('25', { exact: true })).toBeInViewport({ ratio: SHOWN_LABEL_RATIO });
   await expect(getDial(page).getByText('14', { exact: true })).not.toBeInViewport();
 });
 
@@ -123,6 +125,7 @@ test('a tap on the dial opens the day under it', async ({ page }) => {
 test('a tap on the hub opens the selected day', async ({ page }) => {
   await openPreview(page);
   await dragDial(page, -20);
+  await waitForRestPosition(page);
 
   await getDial(page).click();
 
