@@ -26,16 +26,21 @@ async function getDirtyTables(executor: SqlExecutor): Promise<typeof SYNCED_TABL
   return SYNCED_TABLES.filter(([type]) => hasDirtyRows![type]);
 }
 
-/** Returns the next dirty rows that fit in one request, without those that the server rejected. */
-export async function readOutgoingPage(executor: SqlExecutor): Promise<OutgoingPage> {
+/** Returns the next dirty rows that fit in one request, without `sentRecords` and those that the server rejected. */
+export async function readOutgoingPage(
+  executor: SqlExecutor,
+  sentRecords: SyncRecord[],
+): Promise<OutgoingPage> {
   const records: SyncRecord[] = [];
   let maxByteCount = 0;
   for (const [type, table] of await getDirtyTables(executor)) {
+    const sentIds = sentRecords.filter((record) => record.type === type).map((record) => record.id);
     const rows = await table.select(
       executor,
       `WHERE isDirty = 1 AND (id, changeId) NOT IN (SELECT id, changeId FROM rejectedChanges WHERE type = ?)
+         AND id NOT IN (SELECT value FROM json_each(?))
        LIMIT ?`,
-      [type, MAX_PAGE_RECORD_COUNT - records.length],
+      [type, JSON.stringify(sentIds), MAX_PAGE_RECORD_COUNT - records.length],
     );
     for (const row of rows) {
       const record = convertRowToRecord(type, row);

@@ -9,6 +9,8 @@ let sqlJsModule;
 export async function openTestConnection(): Promise<SqlExecutor> {
   sqlJsModule ??= initSqlJs();
   const connection = new (await sqlJsModule).Database();
+  // The default journal is a file, which sql.js emulates slowly.
+  connection.exec('PRAGMA journal_mode = MEMORY');
   return {
     execAsync: async (sql) => void connection.exec(sql),
     async runAsync(sql, parameters) {

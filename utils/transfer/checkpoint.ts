@@ -1,3 +1,4 @@
+import { waitForNextTask } from '../waitForNextTask';
 import { TransferCancelledError } from './errors';
 
 const ITEMS_BETWEEN_YIELDS = 250;
@@ -8,7 +9,7 @@ export function throwIfCancelled(signal?: AbortSignal): void {
 
 /** Lets the UI render and receive a press on Cancel, then throws if `signal` is aborted. */
 export async function yieldToEventLoop(signal?: AbortSignal): Promise<void> {
-  await new Promise((resolve) => setTimeout(resolve, 0));
+  await waitForNextTask();
   throwIfCancelled(signal);
 }
 
