@@ -11,14 +11,22 @@ from volvelle_server.config.errors import ApiError, ErrorCode
 bearer_scheme = HTTPBearer(bearerFormat="JWT", auto_error=False)
 
 
-async def authenticate_request(
+async def decode_bearer_token(
     credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
-    database: DatabaseDependency,
     settings: SettingsDependency,
 ) -> TokenClaims:
     if credentials is None:
         raise ApiError(ErrorCode.UNAUTHORIZED)
-    claims = decode_token(settings, credentials.credentials)
+    return decode_token(settings, credentials.credentials)
+
+
+# The session can be revoked. A route with this dependency must call `get_session_account`.
+UncheckedClaimsDependency = Annotated[TokenClaims, Depends(decode_bearer_token)]
+
+
+async def authenticate_request(
+    claims: UncheckedClaimsDependency, database: DatabaseDependency
+) -> TokenClaims:
     await check_session(database, claims)
     return claims
 

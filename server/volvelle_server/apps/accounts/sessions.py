@@ -2,9 +2,11 @@
 
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
+from functools import cache
 from uuid import UUID, uuid4
 
 import jwt
+from pydantic import SecretStr
 from sqlalchemy import bindparam, delete, insert, select, update
 from sqlalchemy.ext.asyncio import AsyncConnection
 
@@ -28,14 +30,15 @@ class TokenClaims:
     expires_at: datetime
 
 
-def load_signing_key(settings: Settings) -> jwt.Key:
-    return jwt.Key.load(settings.jwt_secret.get_secret_value(), TOKEN_ALGORITHM)
+@cache
+def load_signing_key(secret: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret.get_secret_value(), TOKEN_ALGORITHM)
 
 
 def encode_token(settings: Settings, claims: TokenClaims) -> SessionResponse:
     expiry_seconds = int(claims.expires_at.timestamp())
     payload = {"sub": str(claims.account_id), "sid": str(claims.session_id), "exp": expiry_seconds}
-    token = jwt.encode(payload, load_signing_key(settings), TOKEN_ALGORITHM)
+    token = jwt.encode(payload, load_signing_key(settings.jwt_secret), TOKEN_ALGORITHM)
     return SessionResponse(
         token=token, account_id=claims.account_id, expires_at=expiry_seconds * 1000
     )
@@ -46,7 +49,7 @@ def decode_token(settings: Settings, token: str) -> TokenClaims:
     try:
         payload = jwt.decode(
             token,
-            load_signing_key(settings),
+            load_signing_key(settings.jwt_secret),
             algorithms=[TOKEN_ALGORITHM],
             options={"require": ["sub", "sid", "exp"]},
         )

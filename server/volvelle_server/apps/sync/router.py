@@ -1,6 +1,6 @@
 from fastapi import APIRouter, Response
 
-from volvelle_server.apps.accounts.dependencies import ClaimsDependency
+from volvelle_server.apps.accounts.dependencies import UncheckedClaimsDependency
 from volvelle_server.apps.sync.schemas import (
     MAX_PAGE_BYTES,
     PROTOCOL_VERSION,
@@ -27,7 +27,7 @@ router = APIRouter(tags=["sync"], max_body_size=MAX_PAGE_BYTES)
     ),
 )
 async def sync_records(
-    body: SyncRequest, claims: ClaimsDependency, database: DatabaseDependency
+    body: SyncRequest, claims: UncheckedClaimsDependency, database: DatabaseDependency
 ) -> Response:
     """Merge the client's changes and return the next page of the account's changes.
 
@@ -36,6 +36,6 @@ async def sync_records(
     if body.protocol_version != PROTOCOL_VERSION:
         raise ApiError(ErrorCode.UNSUPPORTED_PROTOCOL_VERSION)
     content = await exchange_changes(
-        database, claims.account_id, encoded_cursor=body.cursor, changes=body.changes
+        database, claims, encoded_cursor=body.cursor, changes=body.changes
     )
     return Response(content, media_type="application/json")

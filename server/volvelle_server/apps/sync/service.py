@@ -2,11 +2,11 @@
 
 import json
 from collections.abc import Sequence
-from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncConnection
 
-from volvelle_server.apps.accounts.service import AccountState, get_account
+from volvelle_server.apps.accounts.service import AccountState, get_session_account
+from volvelle_server.apps.accounts.sessions import TokenClaims
 from volvelle_server.apps.live_updates.service import AccountEvent, publish_event
 from volvelle_server.apps.sync.cursor import Cursor, build_cursor, encode_cursor, resolve_cursor
 from volvelle_server.apps.sync.merge import (
@@ -22,7 +22,7 @@ from volvelle_server.config.database import Database
 
 async def exchange_changes(
     database: Database,
-    account_id: UUID,
+    claims: TokenClaims,
     *,
     encoded_cursor: str | None,
     changes: Sequence[SyncRecord | InvalidRecord],
@@ -31,21 +31,21 @@ async def exchange_changes(
     # A download needs a consistent view but no lock, which would cost a flush of the WAL.
     transaction = database.begin_transaction() if changes else database.begin_snapshot()
     async with transaction as connection:
-        account = await get_account(connection, account_id, lock=bool(changes))
+        account = await get_session_account(connection, claims, lock=bool(changes))
         cursor = await resolve_cursor(connection, account, encoded_cursor)
 
         keys = {get_record_key(item) for item in changes if not isinstance(item, InvalidRecord)}
-        outcomes, winners = merge_changes(changes, await get_records(connection, account_id, keys))
+        outcomes, winners = merge_changes(changes, await get_records(connection, account.id, keys))
         conflicts = await select_new_conflicts(connection, account, outcomes, winners)
 
         # Winners come last and outside the page: the client sent them or has them in `results`.
         max_page_sequence = account.last_sequence + len(conflicts)
         if winners:
             account = await write_commit(connection, account, [*conflicts, *winners.values()])
-            await publish_event(connection, account_id, AccountEvent.RECORDS_CHANGED)
+            await publish_event(connection, account.id, AccountEvent.RECORDS_CHANGED)
         page = await read_page(
             connection,
-            account_id,
+            account.id,
             after_sequence=cursor.last_read_sequence,
             max_sequence=max_page_sequence,
         )
