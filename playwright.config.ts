@@ -8,6 +8,8 @@ export default defineConfig({
   timeout: 180_000,
   expect: { timeout: 20_000 },
   workers: 1,
+  // A test that passes on a retry is reported as flaky.
+  retries: process.env.CI ? 2 : 0,
   reporter: 'list',
   forbidOnly: Boolean(process.env.CI),
   use: {

@@ -67,6 +67,7 @@ test('the dial wraps across the year’s end in both directions', async ({ page 
 
   await dragDial(page, 12);
   await expectSelectedDay(page, 'January 6');
+  await waitForRestPosition(page);
   await dragDial(page, -(366 + 20));
 
   await expectSelectedDay(page, 'December 17');
