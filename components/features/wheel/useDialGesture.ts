@@ -10,6 +10,8 @@ import type { DialMotion } from './useDialMotion';
 
 /** In points. Below a scroll view's threshold, so that the dial wins when large text makes the screen scroll. */
 const DRAG_THRESHOLD = 6;
+/** A touch that has rested this long releases no fling: the reported velocity can be that of its last movement. */
+const REST_DURATION_MS = 200;
 
 /** Drags and flings a dial `size` points wide on the UI thread. `onTap` receives a point in dial units. */
 export function useDialGesture(
@@ -18,6 +20,7 @@ export function useDialGesture(
   onTap: (point: Point) => void,
 ): ComposedGesture {
   const previousPoint = useSharedValue<Point>({ x: 0, y: 0 });
+  const lastMoveTime = useSharedValue(0);
   const hasInterruptedRotation = useSharedValue(false);
 
   return useMemo(() => {
@@ -36,10 +39,14 @@ export function useDialGesture(
         const point = toDialPoint(event, size);
         position.set(position.get() + getDragDelta(previousPoint.get(), point));
         previousPoint.set(point);
+        // eslint-disable-next-line react-hooks/purity -- gesture callbacks do not run during render
+        lastMoveTime.set(Date.now());
       })
       .onFinalize((event, isCompleted) => {
         const velocity = { x: event.velocityX * unitsPerPoint, y: event.velocityY * unitsPerPoint };
-        releaseRotation(isCompleted ? getReleaseVelocity(previousPoint.get(), velocity) : 0);
+        // eslint-disable-next-line react-hooks/purity -- gesture callbacks do not run during render
+        const isMoving = Date.now() - lastMoveTime.get() < REST_DURATION_MS;
+        releaseRotation(isCompleted && isMoving ? getReleaseVelocity(previousPoint.get(), velocity) : 0);
       });
 
     const tap = Gesture.Tap()
@@ -50,5 +57,5 @@ export function useDialGesture(
       });
 
     return Gesture.Race(pan, tap);
-  }, [hasInterruptedRotation, motion, onTap, previousPoint, size]);
+  }, [hasInterruptedRotation, lastMoveTime, motion, onTap, previousPoint, size]);
 }
