@@ -20,7 +20,7 @@ from volvelle_server.config.settings import Settings
 TOKEN_ALGORITHM = "HS256"
 TOKEN_LIFETIME = timedelta(days=90)
 
-SELECT_SESSION_ACCOUNT = select(Session.account_id).where(Session.id == bindparam("session_id"))
+SELECT_SESSION_ACCOUNT_ID = select(Session.account_id).where(Session.id == bindparam("session_id"))
 
 
 @dataclass(frozen=True)
@@ -63,7 +63,7 @@ async def check_session(database: Database, claims: TokenClaims) -> None:
     """Raise `unauthorized` if the session that `claims` names has been revoked."""
     async with database.connect_autocommit() as connection:
         parameters = {"session_id": claims.session_id}
-        account_id = await connection.scalar(SELECT_SESSION_ACCOUNT, parameters)
+        account_id = await connection.scalar(SELECT_SESSION_ACCOUNT_ID, parameters)
     if account_id != claims.account_id:
         raise ApiError(ErrorCode.UNAUTHORIZED)
 
