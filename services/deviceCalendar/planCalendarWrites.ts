@@ -13,6 +13,8 @@ interface PlanInput {
   ranges: DateRange[];
   /** The title of an untitled memory's event. A note never reaches the calendar. */
   fallbackTitle: string;
+  /** If false, the writes only update and delete events. */
+  canCreateEvents: boolean;
 }
 
 function isSameEvent(first: CalendarEvent, second: CalendarEvent | undefined): boolean {
@@ -28,7 +30,7 @@ function isSameEvent(first: CalendarEvent, second: CalendarEvent | undefined): b
  * record of earlier writes, so an interrupted run or an event changed by hand needs no special handling.
  */
 export async function planCalendarWrites(input: PlanInput): Promise<CalendarWrite[]> {
-  const { database, calendar, ranges, fallbackTitle } = input;
+  const { database, calendar, ranges, fallbackTitle, canCreateEvents } = input;
   const missingEvents = new Map<string, CalendarEvent>();
   const surplusEvents: DeviceEvent[] = [];
   const seenSeriesIds = new Set<string>();
@@ -62,6 +64,7 @@ export async function planCalendarWrites(input: PlanInput): Promise<CalendarWrit
       writes.push(() => event.delete());
     }
   }
+  if (!canCreateEvents) return writes;
   // The newest first: during a long first run, those are the ones that the user looks at.
   for (const event of [...missingEvents.values()].reverse()) writes.push(() => calendar.createEvent(event));
   return writes;

@@ -218,17 +218,64 @@ describe('recovery', () => {
   });
 });
 
-test('a lapse pauses the calendar, and buying again catches up', async () => {
-  const { services, calendar, saveFerry } = await startCalendar();
-  services.entitlements.setAccount('lapsed');
-  await resumeApplication(services);
-  await saveFerry({ date: '2019-01-01' });
-  expect(calendar.getEvents()).toEqual([FERRY_EVENT]);
+describe('after a lapse', () => {
+  async function startLapsedCalendar(options = {}) {
+    const setup = await startCalendar(options);
+    setup.services.entitlements.setAccount('lapsed');
+    await resumeApplication(setup.services);
+    return setup;
+  }
 
-  services.entitlements.setAccount('yearly');
-  await resumeApplication(services);
+  test.each([FERRY, MOON])('muting the $kind memory removes its event', async (memory) => {
+    const { calendar, runCommand } = await startLapsedCalendar({ memories: [memory] });
 
-  expect(calendar.getEvents()).toEqual([{ ...FERRY_EVENT, date: '2019-01-01' }]);
+    await runCommand(setMemoryMuted, memory.id, true);
+
+    expect(calendar.getEvents()).toEqual([]);
+  });
+
+  test('deleting a memory removes its event', async () => {
+    const { calendar, runCommand } = await startLapsedCalendar();
+
+    await runCommand(deleteMemory, 'ferry');
+
+    expect(calendar.getEvents()).toEqual([]);
+  });
+
+  test('a replaced title leaves the calendar', async () => {
+    const { calendar, saveFerry } = await startLapsedCalendar();
+
+    await saveFerry({ title: 'Boat' });
+
+    expect(calendar.getEvents()).toEqual([{ ...FERRY_EVENT, title: 'Boat' }]);
+  });
+
+  test('a new memory gets no event', async () => {
+    const { calendar, saveFerry } = await startLapsedCalendar({ memories: [] });
+
+    await saveFerry();
+
+    expect(calendar.getEvents()).toEqual([]);
+  });
+
+  test('buying again adds the missing events', async () => {
+    const { services, calendar, saveFerry } = await startLapsedCalendar({ memories: [] });
+    await saveFerry();
+
+    services.entitlements.setAccount('yearly');
+    await resumeApplication(services);
+
+    expect(calendar.getEvents()).toEqual([FERRY_EVENT]);
+  });
+
+  test('a calendar deleted by hand does not return', async () => {
+    const { services, calendar } = await startLapsedCalendar();
+    await calendar.getCalendars()[0].delete();
+
+    await resumeApplication(services);
+
+    expect(calendar.getCalendars()).toEqual([]);
+  });
 });
 
 test('removing the calendar during the first run stops the run', async () => {

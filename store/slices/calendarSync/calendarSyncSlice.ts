@@ -10,12 +10,20 @@ interface CalendarProgress {
   totalCount: number;
 }
 
+/** `existingEvents` creates no event, so that what is muted, deleted or renamed after a lapse still leaves the calendar. */
+export type CalendarSyncScope = 'none' | 'existingEvents' | 'allEvents';
+
+interface CalendarAudit {
+  date: LocalDate;
+  scope: CalendarSyncScope;
+}
+
 interface CalendarSyncState {
   /** Set during a run with many writes. */
   progress: CalendarProgress | null;
   problem: CalendarProblem | null;
-  /** The day on which every event was last compared with the journal, since launch. */
-  auditDate: LocalDate | null;
+  /** The last comparison of every event with the journal, since launch. */
+  lastAudit: CalendarAudit | null;
   /** Calendar sync turned itself off, and the user has not been told yet. */
   isStopUnannounced: boolean;
 }
@@ -23,7 +31,7 @@ interface CalendarSyncState {
 const initialState: CalendarSyncState = {
   progress: null,
   problem: null,
-  auditDate: null,
+  lastAudit: null,
   isStopUnannounced: false,
 };
 
@@ -44,9 +52,9 @@ export const calendarSyncSlice = createSlice({
       state.progress = action.payload;
       state.problem = null;
     },
-    calendarSyncSucceeded: (_state, action: PayloadAction<LocalDate>) => ({
+    calendarSyncSucceeded: (_state, action: PayloadAction<CalendarAudit>) => ({
       ...initialState,
-      auditDate: action.payload,
+      lastAudit: action.payload,
     }),
     calendarSyncFailed: (_state, action: PayloadAction<CalendarProblem>) => ({
       ...initialState,

@@ -19,14 +19,16 @@ import {
   calendarSyncStopped,
   calendarSyncSucceeded,
   type CalendarProblem,
+  type CalendarSyncScope,
 } from './calendarSyncSlice';
 import { createJournalCalendar } from './enableCalendarSync';
 
 const MIN_WRITE_COUNT_FOR_PROGRESS = 5;
 const MAX_PROGRESS_UPDATE_COUNT = 200;
 
-export function selectIsCalendarSyncActive(state: RootState): boolean {
-  return state.settings.calendarSync && state.entitlement.isPremium;
+export function selectCalendarSyncScope({ settings, entitlement }: RootState): CalendarSyncScope {
+  if (!settings.calendarSync) return 'none';
+  return entitlement.isPremium ? 'allEvents' : 'existingEvents';
 }
 
 function turnOffCalendarSync(problem: CalendarProblem): AppThunk {
@@ -36,28 +38,32 @@ function turnOffCalendarSync(problem: CalendarProblem): AppThunk {
   };
 }
 
-/** Compares every event once a day and after a failure, and otherwise only the dates that changed. */
+/** Compares every event once a day, after a failure and in a new scope, and otherwise only the dates that changed. */
 function updateEvents(calendar: JournalCalendar): AppThunk<Promise<void>> {
   return async (dispatch, getState, { database }) => {
     const today = getState().today.date;
-    const isAudit = getState().calendarSync.auditDate !== today;
+    const scope = selectCalendarSyncScope(getState());
+    if (scope === 'none') return;
+    const { lastAudit } = getState().calendarSync;
+    const isAudit = lastAudit?.date !== today || lastAudit.scope !== scope;
     if (isAudit) await startCalendarTracking(database);
     const changes = await getCalendarChanges(database);
     const ranges = isAudit ? await getAuditRanges(database, changes.ranges, getYear(today)) : changes.ranges;
     const fallbackTitle = i18next.t('calendar:untitledEvent');
-    const writes = await planCalendarWrites({ database, calendar, ranges, fallbackTitle });
+    const canCreateEvents = scope === 'allEvents';
+    const writes = await planCalendarWrites({ database, calendar, ranges, fallbackTitle, canCreateEvents });
 
     const totalCount = writes.length;
     const progressInterval = Math.ceil(totalCount / MAX_PROGRESS_UPDATE_COUNT);
     for (const [completedCount, applyWrite] of writes.entries()) {
-      if (!selectIsCalendarSyncActive(getState())) return void dispatch(calendarSyncReset());
+      if (selectCalendarSyncScope(getState()) !== scope) return void dispatch(calendarSyncReset());
       if (totalCount >= MIN_WRITE_COUNT_FOR_PROGRESS && completedCount % progressInterval === 0) {
         dispatch(calendarProgressChanged({ completedCount, totalCount }));
       }
       await applyWrite();
     }
     await deleteCalendarChanges(database, changes.lastSequence);
-    dispatch(calendarSyncSucceeded(today));
+    dispatch(calendarSyncSucceeded({ date: today, scope }));
   };
 }
 
@@ -65,6 +71,7 @@ function reconcileWithPermission(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { deviceCalendar }) => {
     let calendar = await deviceCalendar.findCalendar(getState().settings.calendarId);
     if (!calendar) {
+      if (selectCalendarSyncScope(getState()) !== 'allEvents') return;
       calendar = await dispatch(createJournalCalendar());
       if (!calendar) return dispatch(turnOffCalendarSync('cloudOnly'));
       // `removeDeviceCalendar` cannot find a calendar that is still being created.
@@ -81,7 +88,7 @@ function reconcileWithPermission(): AppThunk<Promise<void>> {
 /** Brings the Volvelle calendar in line with the journal. Calls must not overlap. */
 export function reconcileCalendar(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { deviceCalendar }) => {
-    if (!selectIsCalendarSyncActive(getState())) return;
+    if (selectCalendarSyncScope(getState()) === 'none') return;
     try {
       if (await deviceCalendar.hasPermission()) await dispatch(reconcileWithPermission());
       else dispatch(turnOffCalendarSync('permissionDenied'));

@@ -52,9 +52,9 @@ export function CalendarSyncRow(): ReactNode {
   }
 
   function getSubtitle(): string | undefined {
-    if (isEnabled && !isPremium) return t('status.paused');
     if (problem) return t(`problems.${problem}`);
     if (!isEnabled) return undefined;
+    if (!isPremium) return t('status.paused');
     return progress ? t('status.progress', { ...progress }) : t('status.active');
   }
 
