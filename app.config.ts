@@ -84,6 +84,8 @@ const config: ExpoConfig = {
     ['./plugins/withExtensionTexts', widgetPickerTexts],
     './plugins/withAndroidBackupRules',
     './plugins/withPrivateWidgetImages',
+    // An app built with Xcode 27 or later does not launch without the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-splash-screen',
       {

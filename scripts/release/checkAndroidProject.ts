@@ -1,5 +1,6 @@
 import { AndroidConfig } from 'expo/config-plugins';
 import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
@@ -84,6 +85,24 @@ function checkNetworkAccess(manifest: Manifest, projectDirectory: string): void 
   );
 }
 
+function checkLinkedModules(projectDirectory: string): void {
+  const output = execFileSync(
+    'npx',
+    ['expo-modules-autolinking', 'resolve', '--platform', 'android', '--json'],
+    {
+      cwd: projectDirectory,
+      encoding: 'utf8',
+    },
+  );
+  const modules: { packageName: string }[] = JSON.parse(output).modules;
+  const packageNames = modules.map(({ packageName }) => packageName);
+  assert.ok(packageNames.includes('recents-privacy'), 'modules/recents-privacy is not linked');
+  assert.ok(
+    !packageNames.includes('expo-widgets'),
+    'expo-widgets is linked: its work-runtime-ktx 2.7.1 duplicates classes of the WorkManager that the Android widgets use',
+  );
+}
+
 export async function checkAndroidProject(projectDirectory: string): Promise<void> {
   const mainDirectory = path.join(projectDirectory, 'android/app/src/main');
   const manifest = await AndroidConfig.Manifest.readAndroidManifestAsync(
@@ -93,5 +112,6 @@ export async function checkAndroidProject(projectDirectory: string): Promise<voi
   checkWidgets(manifest, mainDirectory);
   checkShareTarget(manifest);
   checkNetworkAccess(manifest, projectDirectory);
-  console.log('The Android project has the expected permissions, widgets and share target.');
+  checkLinkedModules(projectDirectory);
+  console.log('The Android project has the expected permissions, widgets, share target and modules.');
 }

@@ -48,6 +48,14 @@ function checkInfoPlist(iosDirectory: string): void {
   assert.match(infoPlist, /NSAllowsArbitraryLoads<\/key>\s*<false\/>/, 'The release allows cleartext HTTP');
 }
 
+function checkSceneLifeCycle(iosDirectory: string): void {
+  const infoPlist = readFileSync(path.join(iosDirectory, 'Volvelle/Info.plist'), 'utf8');
+  assert.ok(
+    getElementTexts(infoPlist, 'key').includes('UIApplicationSceneManifest'),
+    'Info.plist has no UIApplicationSceneManifest, which the iOS 27 SDK requires at launch',
+  );
+}
+
 function checkTranslations(iosDirectory: string): void {
   const filePaths = LANGUAGES.flatMap((language) => [
     `Volvelle/Supporting/${language}.lproj/InfoPlist.strings`,
@@ -62,6 +70,7 @@ export function checkIosProject(projectDirectory: string): void {
   checkTargets(projectDirectory);
   checkEntitlements(iosDirectory);
   checkInfoPlist(iosDirectory);
+  checkSceneLifeCycle(iosDirectory);
   checkTranslations(iosDirectory);
   console.log('The iOS project has the expected prompts, entitlements, widget and share extension.');
 }
