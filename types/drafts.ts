@@ -22,6 +22,8 @@ export interface Draft extends MemoryInput {
   photos: DraftPhoto[];
   /** The content of `baseVersion`, or null for a new memory. */
   base: DraftBase | null;
+  /** The ids of the song and place whose `favourite` the user toggled here. Any other follows the journal. */
+  editedFavouriteIds: string[];
   /** Shown until the user dismisses them. */
   omissions: Omission[];
 }

@@ -7,6 +7,8 @@ import { getMonthDay } from './dates';
 import { getPlaceLabel } from './places';
 import { countCodePoints, joinNonBlank } from './text';
 
+const ATTACHMENT_FIELDS = ['song', 'place'] as const;
+
 export type DraftError = 'titleTooLong' | 'noteTooLong' | 'tooManyPhotos' | 'futureDate';
 
 export function createBlankDraft(id: string, date: LocalDate): Draft {
@@ -20,6 +22,7 @@ export function createBlankDraft(id: string, date: LocalDate): Draft {
     ...attachments,
     baseVersion: null,
     base: null,
+    editedFavouriteIds: [],
     omissions: [],
   };
 }
@@ -34,8 +37,32 @@ export function createDraftFromMemory(memory: MemoryDetails): Draft {
     place,
     baseVersion: { changeId: memory.changeId, ancestorIds: memory.ancestorIds },
     base: { content: { ...fields, songId, placeId }, song, place },
+    editedFavouriteIds: [],
     omissions: [],
   };
+}
+
+/** Returns `draft` with `changes`, and records whether they toggle the favourite of its song or place. */
+export function applyDraftChanges(draft: Draft, changes: Partial<Draft>): Draft {
+  const changedDraft = { ...draft, ...changes };
+  const editedFavouriteIds = ATTACHMENT_FIELDS.flatMap((field) => {
+    const [previous, current] = [draft[field], changedDraft[field]];
+    if (!current || current.id !== previous?.id) return [];
+    const isEdited =
+      current.favourite !== previous.favourite || draft.editedFavouriteIds.includes(current.id);
+    return isEdited ? [current.id] : [];
+  });
+  return { ...changedDraft, editedFavouriteIds };
+}
+
+/** Parses a stored draft. Version 1.0 stored no `editedFavouriteIds`, so any favourite unlike `base` counts as edited. */
+export function parseDraft(json: string): Draft {
+  const draft: Omit<Draft, 'editedFavouriteIds'> = JSON.parse(json);
+  const editedFavouriteIds = ATTACHMENT_FIELDS.flatMap((field) => {
+    const [base, current] = [draft.base?.[field], draft[field]];
+    return current && (current.id !== base?.id || current.favourite !== base.favourite) ? [current.id] : [];
+  });
+  return { editedFavouriteIds, ...draft };
 }
 
 /** Returns `draft` in the form that memory rows display. */
@@ -146,6 +173,7 @@ export function mergeDrafts(target: Draft, source: Draft): Draft {
     photos: [...target.photos, ...clearCaptureDates(source.photos)],
     song: target.song ?? song,
     place: target.place ?? place,
+    editedFavouriteIds: [...target.editedFavouriteIds, ...source.editedFavouriteIds],
     omissions: [...target.omissions, ...source.omissions],
   };
 }

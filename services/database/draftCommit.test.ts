@@ -1,13 +1,13 @@
-import { buildMemory, buildPhoto, buildPlace, buildWriteContext } from '@/test/factories';
+import { buildMemory, buildPhoto, buildPlace, buildSong, buildWriteContext } from '@/test/factories';
 import { createTestDatabase } from '@/test/fakes/createTestDatabase';
-import { createBlankDraft, createDraftFromMemory } from '@/utils/drafts';
+import { applyDraftChanges, createBlankDraft, createDraftFromMemory } from '@/utils/drafts';
 
 import { commitDraft } from './draftCommit';
-import { getDrafts, writeDraft } from './draftStorage';
+import { getDrafts, loadSession, writeDraft } from './draftStorage';
 import { setMemoryMuted } from './memoryCommands';
 import { getMemory } from './memoryQueries';
 import { setPlaceFavourite } from './placeQueries';
-import { conflictTable, memoryTable, placeTable } from './tables';
+import { conflictTable, memoryTable, placeTable, songTable } from './tables';
 
 const context = buildWriteContext();
 const place = buildPlace({ source: 'current' });
@@ -78,4 +78,66 @@ test('a current-location place is erased when an edit removes it from its last m
   await commitDraft(database, context, { ...editDraft, place: null });
 
   expect(await placeTable.getById(database, place.id)).toMatchObject({ lat: 0, deletedAt: context.now });
+});
+
+describe.each([
+  ['song', songTable, buildSong],
+  ['place', placeTable, buildPlace],
+])('a picked %s', (field, table, buildAttachment) => {
+  const blankDraft = createBlankDraft('draft', '2021-01-01');
+
+  async function pickThenChangeElsewhere(draft, favourite) {
+    const attachment = buildAttachment({ favourite: !favourite });
+    await table.upsert(database, [{ ...attachment, favourite }]);
+    return applyDraftChanges(draft, { [field]: attachment });
+  }
+
+  async function commitAndReadFavourite(draft) {
+    await commitDraft(database, context, draft);
+    return (await table.getById(database, draft[field].id)).favourite;
+  }
+
+  test.each([true, false])(
+    'of a new memory keeps a favourite that became %s elsewhere',
+    async (favourite) => {
+      const draft = await pickThenChangeElsewhere(blankDraft, favourite);
+
+      expect(await commitAndReadFavourite(draft)).toBe(favourite);
+    },
+  );
+
+  test('of an edited memory keeps a favourite that was set elsewhere', async () => {
+    const draft = await pickThenChangeElsewhere(editDraft, true);
+
+    expect(await commitAndReadFavourite(draft)).toBe(true);
+  });
+
+  test('shows its current favourite when the draft is resumed', async () => {
+    await writeDraft(database, await pickThenChangeElsewhere(blankDraft, true), 1);
+
+    const session = await loadSession(database, { id: 'draft', blankId: 'blank' }, context.today);
+
+    expect(session.draft[field].favourite).toBe(true);
+  });
+
+  test('takes the favourite that was set in the draft', async () => {
+    const attachment = buildAttachment();
+    await table.upsert(database, [attachment]);
+    const draft = applyDraftChanges(blankDraft, { [field]: attachment });
+
+    const toggledDraft = applyDraftChanges(draft, { [field]: { ...attachment, favourite: true } });
+
+    expect(await commitAndReadFavourite(toggledDraft)).toBe(true);
+  });
+
+  test('takes the favourite of a draft that version 1.0 stored', async () => {
+    const attachment = buildAttachment();
+    await table.upsert(database, [attachment]);
+    const { editedFavouriteIds, ...draft } = { ...blankDraft, [field]: { ...attachment, favourite: true } };
+    await writeDraft(database, draft, 1);
+
+    const [storedDraft] = await getDrafts(database);
+
+    expect(await commitAndReadFavourite(storedDraft)).toBe(true);
+  });
 });

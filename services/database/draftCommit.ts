@@ -4,22 +4,25 @@ import { createConflict } from '@/utils/versions';
 
 import { deleteUnusedCurrentPlaces } from './currentPlaces';
 import type { Table } from './defineTable';
+import { refreshFavourites } from './draftAttachments';
 import { deleteDraft } from './draftStorage';
 import { saveMemory, type JournalWriteContext } from './memoryCommands';
 import { conflictTable, memoryTable, placeTable, songTable } from './tables';
 import type { SqlExecutor } from './types';
 import { isUnchanged } from './writeEntity';
 
-/** Returns the stored record if the draft did not edit `attachment`, whose copy can be out of date. */
+/** Returns the stored record, with the draft's `favourite`, if the draft edited no other field of `attachment`. */
 async function refreshAttachment<Attachment extends Song | Place>(
   executor: SqlExecutor,
   table: Table<Stored<Attachment>>,
   attachment: Attachment | null,
   baseAttachment: Attachment | null,
 ): Promise<Attachment | null> {
-  if (!attachment || JSON.stringify(attachment) !== JSON.stringify(baseAttachment)) return attachment;
+  if (!attachment) return null;
+  const { favourite } = attachment;
+  if (JSON.stringify(attachment) !== JSON.stringify({ ...baseAttachment, favourite })) return attachment;
   const stored = await table.getById(executor, attachment.id);
-  return stored?.deletedAt === null ? stored : attachment;
+  return stored?.deletedAt === null ? { ...stored, favourite } : attachment;
 }
 
 /** Adapts `draft` to the writes since it was opened that changed none of its content, such as a mute. */
@@ -55,7 +58,7 @@ export async function commitDraft(
   draft: Draft,
 ): Promise<SaveOutcome> {
   const stored = await memoryTable.getById(transaction, draft.id);
-  const input = await rebaseDraft(transaction, draft, stored);
+  const input = await rebaseDraft(transaction, await refreshFavourites(transaction, draft), stored);
   const outcome = await saveMemory(transaction, context, { ...input, title: input.title.trim() });
   if (outcome === 'limitReached') return outcome;
 

@@ -1,7 +1,14 @@
 import type { LocalDate, Timestamp } from '@/types/dates';
 import type { Draft, EditorSession } from '@/types/drafts';
-import { createBlankDraft, createDraftFromMemory, findResumableDraft, mergeDrafts } from '@/utils/drafts';
+import {
+  createBlankDraft,
+  createDraftFromMemory,
+  findResumableDraft,
+  mergeDrafts,
+  parseDraft,
+} from '@/utils/drafts';
 
+import { refreshFavourites } from './draftAttachments';
 import { getMemory } from './memoryQueries';
 import type { SqlExecutor, SqlValue } from './types';
 
@@ -21,7 +28,7 @@ async function selectDrafts(executor: SqlExecutor, clause: string, parameters: S
     `SELECT content FROM drafts ${clause}`,
     parameters,
   );
-  return rows.map((row) => JSON.parse(row.content));
+  return rows.map((row) => parseDraft(row.content));
 }
 
 /** Returns the drafts, latest first. A draft whose memory was deleted afterwards returns when that is restored. */
@@ -50,8 +57,9 @@ export async function deleteDraft(executor: SqlExecutor, draftId: string): Promi
 async function loadSessionById(executor: SqlExecutor, id: string): Promise<EditorSession | null> {
   const [storedDraft] = await selectDrafts(executor, 'WHERE id = ?', [id]);
   const memory = await getMemory(executor, id);
-  const draft = storedDraft ?? (memory && createDraftFromMemory(memory));
-  return draft && { draft, memory, isDraftStored: storedDraft !== undefined };
+  if (storedDraft)
+    return { draft: await refreshFavourites(executor, storedDraft), memory, isDraftStored: true };
+  return memory && { draft: createDraftFromMemory(memory), memory, isDraftStored: false };
 }
 
 /** Returns what the Editor opens, or null if `request.id` matches neither a draft nor a live memory. */

@@ -4,7 +4,7 @@ import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { autosaveDraft } from '@/store/draftWrites';
 import { useAppDispatch } from '@/store/hooks';
 import type { Draft, EditorSession } from '@/types/drafts';
-import { hasUnsavedChanges } from '@/utils/drafts';
+import { applyDraftChanges, hasUnsavedChanges } from '@/utils/drafts';
 
 /** The status stays `pending` this long after an edit, so that it does not flicker during typing. */
 const TYPING_PAUSE_MS = 600;
@@ -39,7 +39,7 @@ export function useDraft(session: EditorSession): DraftController {
   const updateDraft = useCallback(
     (changes: Partial<Draft>) => {
       if (isLocked.current) return;
-      const nextDraft = { ...latestDraft.current, ...changes };
+      const nextDraft = applyDraftChanges(latestDraft.current, changes);
       latestDraft.current = nextDraft;
       setDraft(nextDraft);
       dispatch(autosaveDraft(nextDraft, session.memory)).then(

@@ -36,7 +36,7 @@ export function SongField({ song, onChange }: SongFieldProps): ReactNode {
     changeSong({
       ...pickedSong,
       url: pickedSong.url ?? storedSong?.url ?? null,
-      favourite: pickedSong.favourite || (storedSong?.favourite ?? false),
+      favourite: storedSong?.favourite ?? pickedSong.favourite,
     });
   }
 
