@@ -73,17 +73,30 @@ export async function getExportedMemories(
   return { memories: memories.map(removeLocalFields), conflicts: conflicts.map(removeLocalFields) };
 }
 
+/** Returns the conflicts whose memory is deleted or missing. */
+export async function getExportedOrphanedConflicts(
+  executor: SqlExecutor,
+): Promise<ExportedRecords['conflicts']> {
+  const conflicts = await conflictTable.select(
+    executor,
+    `WHERE deletedAt IS NULL
+     AND NOT EXISTS (SELECT 1 FROM memories WHERE id = conflicts.memoryId AND deletedAt IS NULL)`,
+  );
+  return conflicts.map(removeLocalFields);
+}
+
 /** Returns the records that every part of an export repeats. */
 export async function getExportedRelations(
   executor: SqlExecutor,
 ): Promise<Pick<ExportedRecords, 'categories' | 'songs' | 'places'>> {
   const categories = await categoryTable.select(executor, 'WHERE deletedAt IS NULL');
   const songs = await songTable.select(executor, 'WHERE deletedAt IS NULL');
-  // A current-location place without a live memory would tell where a deleted memory was written.
+  // A current-location place without a live memory or conflict would tell where a deleted memory was written.
   const places = await placeTable.select(
     executor,
     `WHERE deletedAt IS NULL AND (source != 'current' OR favourite
-       OR EXISTS (SELECT 1 FROM memories WHERE placeId = places.id AND deletedAt IS NULL))`,
+       OR EXISTS (SELECT 1 FROM memories WHERE placeId = places.id AND deletedAt IS NULL)
+       OR id IN (SELECT memory ->> 'placeId' FROM conflicts WHERE deletedAt IS NULL))`,
   );
   return {
     categories: categories.map(removeLocalFields),

@@ -1,5 +1,9 @@
 import type { EXPORT_PART_LIMITS } from '@/constants/transfer';
-import { getExportedMemories, getMemoryIdsByDate } from '@/services/database/transferQueries';
+import {
+  getExportedMemories,
+  getExportedOrphanedConflicts,
+  getMemoryIdsByDate,
+} from '@/services/database/transferQueries';
 import type { Services } from '@/services/types';
 import type { LocalDate } from '@/types/dates';
 import { splitIntoChunks } from '@/utils/collections';
@@ -11,9 +15,11 @@ const PAGE_MEMORY_COUNT = 500;
 
 export type PartLimits = typeof EXPORT_PART_LIMITS;
 
-interface PartContent extends Pick<ExportedRecords, 'memories' | 'conflicts'> {
+type PartRecords = Pick<ExportedRecords, 'memories' | 'conflicts'>;
+
+interface PartContent extends PartRecords {
   photoIds: Set<string>;
-  /** One date for each photo of `memories` whose file is not on the phone. */
+  /** One date for each photo whose file is not on the phone. */
   missingPhotoDates: LocalDate[];
   photoBytes: number;
   textLength: number;
@@ -46,27 +52,36 @@ export async function collectExportParts(
   writePart: (part: PartContent, isLastPart: boolean) => Promise<void>,
 ): Promise<void> {
   let part = createEmptyPart();
+
+  /** Adds records that belong in one part. A missing photo is reported under `date`. */
+  async function addRecords({ memories, conflicts }: PartRecords, date: LocalDate): Promise<void> {
+    if (isPartFull(part, limits)) {
+      await writePart(part, false);
+      part = createEmptyPart();
+    }
+    part.memories.push(...memories);
+    part.conflicts.push(...conflicts);
+    part.textLength += JSON.stringify([...memories, conflicts]).length;
+
+    const photos = [...memories, ...conflicts.map(({ memory }) => memory)].flatMap((memory) => memory.photos);
+    for (const photoId of new Set(photos.map(({ id }) => id))) {
+      const byteCount = documents.getFileSize(getPhotoLocalUri(photoId));
+      if (byteCount > 0) part.photoIds.add(photoId);
+      else part.missingPhotoDates.push(date);
+      part.photoBytes += byteCount;
+    }
+  }
+
   for (const memoryIds of splitIntoChunks(await getMemoryIdsByDate(database), PAGE_MEMORY_COUNT)) {
     await yieldToEventLoop(signal);
     const page = await getExportedMemories(database, memoryIds);
     for (const memory of page.memories) {
-      if (isPartFull(part, limits)) {
-        await writePart(part, false);
-        part = createEmptyPart();
-      }
       const conflicts = page.conflicts.filter(({ memoryId }) => memoryId === memory.id);
-      part.memories.push(memory);
-      part.conflicts.push(...conflicts);
-      part.textLength += JSON.stringify([memory, conflicts]).length;
-
-      const photos = [...memory.photos, ...conflicts.flatMap((conflict) => conflict.memory.photos)];
-      for (const photoId of new Set(photos.map(({ id }) => id))) {
-        const byteCount = documents.getFileSize(getPhotoLocalUri(photoId));
-        if (byteCount > 0) part.photoIds.add(photoId);
-        else part.missingPhotoDates.push(memory.date);
-        part.photoBytes += byteCount;
-      }
+      await addRecords({ memories: [memory], conflicts }, memory.date);
     }
+  }
+  for (const conflict of await getExportedOrphanedConflicts(database)) {
+    await addRecords({ memories: [], conflicts: [conflict] }, conflict.memory.date);
   }
   await writePart(part, true);
 }

@@ -95,10 +95,14 @@ test('ignores the free limit', async () => {
   expect(await listMemories(application)).toHaveLength(2);
 });
 
-test('restores a conflict with its photo', async () => {
+test.each([
+  ['a live', true],
+  ['a deleted', false],
+])('restores the conflict of %s memory with its photo and place', async (_state, isLive) => {
   const [memory, { photo, bytes }] = [buildMemory(), buildPhotoFile()];
-  const { id, ...version } = memorySchema.parse({ ...memory, photos: [photo] });
-  const source = await startStore({ isPremium: true, memories: [memory] });
+  const place = buildPlace({ source: 'current' });
+  const { id, ...version } = memorySchema.parse({ ...memory, photos: [photo], placeId: place.id });
+  const source = await startStore({ isPremium: true, memories: isLive ? [memory] : [], places: [place] });
   await conflictTable.upsert(source.services.database, [
     { ...memory, id: 'conflict', memoryId: id, memory: version },
   ]);
