@@ -38,8 +38,9 @@ export async function insertImportedEntries(
   entries: EntryRecords[],
 ): Promise<void> {
   const addVersion = <Entity>(entity: Entity): Stored<Entity> => ({
-    ...entity,
     ...createVersion({ ...context, now: 0 }, null),
+    // A memory has a `changeId` of its own.
+    ...entity,
   });
   await writeNewerRecords(
     transaction,

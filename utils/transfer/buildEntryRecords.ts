@@ -1,5 +1,5 @@
 import { MAX_TITLE_LENGTH } from '@/constants/limits';
-import type { Memory, Photo, Place, Song } from '@/types/journal';
+import type { Memory, Photo, Place, Song, SyncFields } from '@/types/journal';
 import { buildManualSong } from '@/utils/songs';
 import { truncateText } from '@/utils/text';
 
@@ -11,7 +11,7 @@ import type { ImportedEntry } from './types';
 const COORDINATE_DIGITS = 3;
 
 export interface EntryRecords {
-  memories: Memory[];
+  memories: (Memory & Pick<SyncFields, 'changeId'>)[];
   place: Place | null;
   song: Song | null;
 }
@@ -49,7 +49,23 @@ export function buildEntryRecords(entry: ImportedEntry, photos: Photo[]): EntryR
       createdAt: entry.createdAt + index,
     };
   });
-  return { memories, place, song };
+  return {
+    memories: memories.map((memory) => ({ ...memory, changeId: deriveChangeId(memory, entry) })),
+    place,
+    song,
+  };
+}
+
+/**
+ * Phones that import the same entry write the same version, so sync finds no conflict between their imports or with
+ * an edit of either. It omits what differs between phones: each encodes the photos under ids of its own, and
+ * `createdAt` can depend on the time zone.
+ */
+function deriveChangeId(memory: Memory, entry: ImportedEntry): string {
+  const { id, date, title, note, songId, placeId, photos } = memory;
+  const sourceSizes = entry.photos.map(({ size }) => size);
+  const content = [id, date, title, note, songId, placeId, photos.length, sourceSizes];
+  return deriveImportId(`version:${JSON.stringify(content)}`);
 }
 
 function buildPlace(place: NonNullable<ImportedEntry['place']>): Place {
