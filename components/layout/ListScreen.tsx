@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from 'react';
+import type { ReactNode } from 'react';
 import { FlatList, type FlatListProps, StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
@@ -13,7 +13,6 @@ interface ListScreenProps<Item>
   header?: ReactNode;
   /** Rendered over the list: floating buttons and sheets. */
   children?: ReactNode;
-  listRef?: Ref<FlatList<Item>>;
 }
 
 /** A `FlatList` screen with a collapsing large title. */
@@ -25,7 +24,6 @@ export function ListScreen<Item>({
   actions,
   header,
   children,
-  listRef,
   contentContainerStyle,
   ...listProps
 }: ListScreenProps<Item>): ReactNode {
@@ -34,7 +32,6 @@ export function ListScreen<Item>({
     <Screen edges={[]}>
       {headerBar}
       <FlatList
-        ref={listRef}
         keyboardDismissMode="on-drag"
         {...scrollProps}
         {...listProps}

@@ -14,7 +14,6 @@ interface SheetOption<Value> {
   icon?: IconName;
   dotColor?: string;
   isDestructive?: boolean;
-  isDisabled?: boolean;
 }
 
 interface OptionSheetProps<Value> extends Omit<SheetProps, 'isFullHeight'> {

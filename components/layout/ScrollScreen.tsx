@@ -3,14 +3,11 @@ import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 're
 
 import { spacing } from '@/constants/theme';
 
-import { KeyboardAwareContainer } from './KeyboardAwareContainer';
 import { Screen } from './Screen';
 import { type HeaderProps, LargeTitle } from './ScreenHeader';
 import { useCollapsingHeader } from './useCollapsingHeader';
 
 interface ScrollScreenProps extends HeaderProps {
-  /** Keeps the focused input above the keyboard. */
-  hasTextInput?: boolean;
   /** Pinned under the scrolling content. */
   footer?: ReactNode;
   contentStyle?: StyleProp<ViewStyle>;
@@ -20,7 +17,6 @@ interface ScrollScreenProps extends HeaderProps {
 
 /** A scrolling screen with a collapsing large title. Children are padded and spaced 20 points apart. */
 export function ScrollScreen({
-  hasTextInput = false,
   footer,
   contentStyle,
   testID,
@@ -28,11 +24,10 @@ export function ScrollScreen({
   ...headerProps
 }: ScrollScreenProps): ReactNode {
   const header = useCollapsingHeader(headerProps);
-  const Container = hasTextInput ? KeyboardAwareContainer : ScrollView;
   return (
     <Screen edges={footer ? ['bottom'] : []} testID={testID}>
       {header.headerBar}
-      <Container
+      <ScrollView
         {...header.scrollProps}
         contentContainerStyle={[
           header.contentStyle,
@@ -43,7 +38,7 @@ export function ScrollScreen({
       >
         <LargeTitle title={headerProps.title} subtitle={headerProps.subtitle} />
         {children}
-      </Container>
+      </ScrollView>
       {footer ? <View style={styles.footer}>{footer}</View> : null}
     </Screen>
   );

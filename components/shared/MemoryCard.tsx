@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -17,10 +17,9 @@ import { PhotoStack } from './PhotoStack';
 interface MemoryCardProps {
   memory: MemorySummary;
   onPress: () => void;
-  style?: StyleProp<ViewStyle>;
 }
 
-export function MemoryCard({ memory, onPress, style }: MemoryCardProps): ReactNode {
+export function MemoryCard({ memory, onPress }: MemoryCardProps): ReactNode {
   const { t } = useTranslation('memory');
   const getMemoryTitle = useMemoryTitle();
   const { photos, song, category, place } = memory;
@@ -32,7 +31,7 @@ export function MemoryCard({ memory, onPress, style }: MemoryCardProps): ReactNo
   const footerSong = headerSong ? null : song;
 
   return (
-    <Card testID={`memory-card-${memory.id}`} onPress={onPress} style={[styles.card, style]}>
+    <Card testID={`memory-card-${memory.id}`} onPress={onPress} style={styles.card}>
       <PhotoStack photos={photos} />
       {headerSong && <SongHeader title={getMemoryTitle(memory)} song={headerSong} />}
       {!headerSong && hasTitle && (

@@ -9,22 +9,13 @@ import { useTheme } from '@/hooks/useTheme';
 
 interface MemoryPhotoProps {
   photoId: string;
-  contentFit?: 'cover' | 'contain';
   /** Decodes every pixel, for zooming. */
   isFullResolution?: boolean;
-  /** Called once the photo is drawn. */
-  onDisplay?: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Fills its parent. Shows a placeholder while the photo's file is missing or unreadable. */
-export function MemoryPhoto({
-  photoId,
-  contentFit = 'cover',
-  isFullResolution = false,
-  onDisplay,
-  style,
-}: MemoryPhotoProps): ReactNode {
+export function MemoryPhoto({ photoId, isFullResolution = false, style }: MemoryPhotoProps): ReactNode {
   const { motion } = useTheme();
   const uri = usePhotoUri(photoId);
   const [failedUri, setFailedUri] = useState<string | null>(null);
@@ -38,13 +29,12 @@ export function MemoryPhoto({
           source={{ uri }}
           alt=""
           recyclingKey={photoId}
-          contentFit={contentFit}
+          contentFit="cover"
           allowDownscaling={!isFullResolution}
           // A disk cache would keep a copy of the photo after the memory is erased.
           cachePolicy="memory"
-          transition={onDisplay ? 0 : motion.fadeDurationMs}
+          transition={motion.fadeDurationMs}
           draggable={false}
-          onDisplay={onDisplay}
           onError={() => setFailedUri(uri)}
           style={StyleSheet.absoluteFill}
         />

@@ -20,8 +20,6 @@ interface MemoryRowProps {
   onPress?: () => void;
   /** Replaces the title's text, for example to highlight a match. */
   title?: ReactNode;
-  /** Replaces the date line. */
-  subtitle?: string;
   /** Replaces the chevron. It is beside the pressable area, so it may hold buttons. */
   trailing?: ReactNode;
   /** Extra lines under the date. */
@@ -30,15 +28,7 @@ interface MemoryRowProps {
 }
 
 /** A compact memory for lists. It has no background or horizontal padding of its own. */
-export function MemoryRow({
-  memory,
-  onPress,
-  title,
-  subtitle,
-  trailing,
-  children,
-  style,
-}: MemoryRowProps): ReactNode {
+export function MemoryRow({ memory, onPress, title, trailing, children, style }: MemoryRowProps): ReactNode {
   const styles = useStyles();
   const getMemoryTitle = useMemoryTitle();
   const { formatDate } = useDateFormatter();
@@ -50,7 +40,7 @@ export function MemoryRow({
           {title ?? getMemoryTitle(memory)}
         </Text>
         <Text variant="caption" tone="secondary">
-          {subtitle ?? formatDate(memory.date)}
+          {formatDate(memory.date)}
         </Text>
         {children}
       </View>

@@ -29,7 +29,6 @@ interface ButtonProps {
   isDisabled?: boolean;
   isCompact?: boolean;
   'aria-label'?: string;
-  testID?: string;
   style?: StyleProp<ViewStyle>;
 }
 

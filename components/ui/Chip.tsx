@@ -16,9 +16,7 @@ interface ChipProps {
   dotColor?: string;
   /** When defined, the chip is a checkbox; otherwise it is a button. */
   isSelected?: boolean;
-  isDisabled?: boolean;
   'aria-label'?: string;
-  testID?: string;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -29,7 +27,6 @@ export function Chip({
   trailingIcon,
   dotColor,
   isSelected,
-  isDisabled = false,
   style,
   ...pressableProps
 }: ChipProps): ReactNode {
@@ -41,8 +38,7 @@ export function Chip({
       {...pressableProps}
       role={isSelected === undefined ? 'button' : 'checkbox'}
       aria-checked={isSelected}
-      disabled={isDisabled}
-      style={[styles.chip, isSelected && styles.selected, isDisabled && styles.disabled, style]}
+      style={[styles.chip, isSelected && styles.selected, style]}
     >
       {icon && <Icon name={icon} size={17} tone={tone} />}
       {dotColor !== undefined && (
@@ -74,6 +70,5 @@ const useStyles = createThemedStyles(({ colors, radii, shadows, sizes, spacing }
   },
   selected: { backgroundColor: colors.enamel, boxShadow: shadows.print },
   dotRing: { margin: -2, padding: 2, borderRadius: radii.pill, backgroundColor: colors.textInverse },
-  disabled: { opacity: 0.5 },
   label: { flexShrink: 1 },
 }));

@@ -6,13 +6,12 @@ import { EmptyState } from './EmptyState';
 interface ErrorStateProps {
   title: string;
   message: string;
-  /** Defaults to "Try again". */
-  actionLabel?: string;
+  /** Shows a "Try again" button. */
   onAction?: () => void;
   isCompact?: boolean;
 }
 
-export function ErrorState({ actionLabel, ...stateProps }: ErrorStateProps): ReactNode {
+export function ErrorState(props: ErrorStateProps): ReactNode {
   const { t } = useTranslation('ui');
-  return <EmptyState illustration="error" actionLabel={actionLabel ?? t('retry')} {...stateProps} />;
+  return <EmptyState illustration="error" actionLabel={t('retry')} {...props} />;
 }

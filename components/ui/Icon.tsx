@@ -1,6 +1,6 @@
 import Feather from '@expo/vector-icons/Feather';
 import type { ReactNode } from 'react';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { type Tone, useToneColor } from './tones';
@@ -30,7 +30,6 @@ interface IconProps {
   tone?: Tone;
   /** Overrides `tone`. */
   color?: string;
-  style?: StyleProp<ViewStyle>;
 }
 
 function isCustomIconName(name: IconName): name is CustomIconName {
@@ -38,11 +37,11 @@ function isCustomIconName(name: IconName): name is CustomIconName {
 }
 
 /** A decorative glyph, hidden from screen readers. */
-export function Icon({ name, size = 20, tone = 'primary', color, style }: IconProps): ReactNode {
+export function Icon({ name, size = 20, tone = 'primary', color }: IconProps): ReactNode {
   const toneColor = useToneColor(tone);
   const glyphColor = color ?? toneColor;
   return (
-    <View aria-hidden style={style}>
+    <View aria-hidden>
       {isCustomIconName(name) ? (
         <Svg width={size} height={size} viewBox="0 0 24 24">
           <Path

@@ -26,7 +26,6 @@ interface IconButtonProps {
   variant?: IconButtonVariant;
   tone?: Tone;
   isDisabled?: boolean;
-  testID?: string;
   style?: StyleProp<ViewStyle>;
 }
 

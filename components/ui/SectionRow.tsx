@@ -34,9 +34,7 @@ interface SectionRowProps {
   /** Shows the Premium lock. The row stays pressable. */
   isLocked?: boolean;
   isDestructive?: boolean;
-  isDisabled?: boolean;
   isLoading?: boolean;
-  testID?: string;
 }
 
 export function SectionRow(props: SectionRowProps): ReactNode {
@@ -47,7 +45,7 @@ export function SectionRow(props: SectionRowProps): ReactNode {
   const details = [value, subtitle, props.isLocked && t('needsPremium')].filter(Boolean).join(', ');
 
   return (
-    <View testID={props.testID} style={[styles.row, props.isDisabled && styles.disabled]}>
+    <View style={styles.row}>
       {isSwitch || onPress ? (
         <TactilePressable
           feedback="dim"
@@ -56,7 +54,6 @@ export function SectionRow(props: SectionRowProps): ReactNode {
           accessibilityHint={details}
           aria-checked={switchValue ?? isSelected}
           aria-busy={props.isLoading}
-          disabled={props.isDisabled}
           onPress={isSwitch ? () => onSwitchChange?.(!switchValue) : onPress}
           style={styles.content}
         >
@@ -122,7 +119,6 @@ function SectionRowContent({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  disabled: { opacity: 0.5 },
   content: {
     flex: 1,
     minHeight: 52,

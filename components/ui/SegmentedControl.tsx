@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 
 import { createThemedStyles } from '@/hooks/useTheme';
 
@@ -12,7 +12,6 @@ interface SegmentedControlProps<Value extends string> {
   options: readonly { value: Value; label: string }[];
   value: Value;
   onChange: (value: Value) => void;
-  style?: StyleProp<ViewStyle>;
 }
 
 export function SegmentedControl<Value extends string>({
@@ -20,11 +19,10 @@ export function SegmentedControl<Value extends string>({
   options,
   value,
   onChange,
-  style,
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
+    <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (

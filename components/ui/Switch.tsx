@@ -32,19 +32,17 @@ interface SwitchProps {
   label: string;
   value: boolean;
   onValueChange: (value: boolean) => void;
-  isDisabled?: boolean;
 }
 
-export function Switch({ label, value, onValueChange, isDisabled = false }: SwitchProps): ReactNode {
+export function Switch({ label, value, onValueChange }: SwitchProps): ReactNode {
   const styles = useStyles();
   return (
     <TactilePressable
       role="switch"
       aria-label={label}
       aria-checked={value}
-      disabled={isDisabled}
       onPress={() => onValueChange(!value)}
-      style={[styles.target, isDisabled && styles.disabled]}
+      style={styles.target}
     >
       <SwitchIndicator value={value} />
     </TactilePressable>
@@ -53,7 +51,6 @@ export function Switch({ label, value, onValueChange, isDisabled = false }: Swit
 
 const useStyles = createThemedStyles(({ colors, shadows, sizes }) => ({
   target: { minHeight: sizes.touchTarget, justifyContent: 'center' },
-  disabled: { opacity: 0.5 },
   track: {
     width: KNOB_SIZE + KNOB_TRAVEL + 2 * TRACK_PADDING,
     padding: TRACK_PADDING,

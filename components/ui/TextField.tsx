@@ -1,5 +1,5 @@
-import { type ReactNode, type Ref, useState } from 'react';
-import { type StyleProp, TextInput, type TextInputProps, View, type ViewStyle } from 'react-native';
+import { type ReactNode, useState } from 'react';
+import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { createThemedStyles, useTheme } from '@/hooks/useTheme';
@@ -27,8 +27,6 @@ interface TextFieldProps extends TextInputProps {
   hint?: string;
   /** Shows a counter of code points. It does not truncate `value`. */
   characterLimit?: number;
-  containerStyle?: StyleProp<ViewStyle>;
-  ref?: Ref<TextInput>;
 }
 
 export function TextField({
@@ -36,7 +34,6 @@ export function TextField({
   error,
   hint,
   characterLimit,
-  containerStyle,
   style,
   ...inputProps
 }: TextFieldProps): ReactNode {
@@ -46,7 +43,7 @@ export function TextField({
   const characterCount = countCodePoints(inputProps.value);
   useAnnouncement(error);
   return (
-    <View style={[styles.field, containerStyle]}>
+    <View style={styles.field}>
       <View style={styles.row}>
         <Text variant="sectionLabel" tone="secondary" style={styles.flexibleText}>
           {label}

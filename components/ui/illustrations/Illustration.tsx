@@ -11,7 +11,6 @@ import {
   MapScene,
   MemoriesScene,
   MutedScene,
-  OfflineScene,
   PlaylistScene,
   SearchScene,
   ShuffleScene,
@@ -26,7 +25,6 @@ const sceneByName = {
   search: SearchScene,
   trash: TrashScene,
   muted: MutedScene,
-  offline: OfflineScene,
   error: ErrorScene,
   archive: ArchiveScene,
 };

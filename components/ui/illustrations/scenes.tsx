@@ -150,23 +150,6 @@ export function MutedScene(): ReactNode {
   );
 }
 
-export function OfflineScene(): ReactNode {
-  return (
-    <>
-      <Path d="M78 134q2-10 22-10t22 10z" fill={palette.brass} />
-      <Path d="M128 40a46 46 0 0 1-56 72M100 122v3" stroke={palette.brassDark} strokeWidth={4} />
-      <Circle cx={100} cy={76} r={38} fill={palette.sea} />
-      <Path
-        d="M72 52q14-4 18 6t-6 16 2 16-4 19a38 38 0 0 1-10-57zM112 40q-8 14 2 20t4 16 17 12a38 38 0 0 0-23-48z"
-        fill={palette.sage}
-      />
-      <Path d="M126 112a11 11 0 0 1 2-22 16 16 0 0 1 30-3 12.5 12.5 0 0 1 4 25z" fill={palette.paper} />
-      <Path d="M30 58a8 8 0 0 1 2-16 12 12 0 0 1 22-2 9 9 0 0 1 4 18z" fill={palette.paper} />
-      <Path d="M139 92l11 11M150 92l-11 11" stroke={palette.lacquer} strokeWidth={2.5} />
-    </>
-  );
-}
-
 export function ErrorScene(): ReactNode {
   return (
     <>
