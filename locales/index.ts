@@ -1,7 +1,7 @@
-import { de } from './de';
-import { en } from './en';
-import { es } from './es';
-import { fr } from './fr';
+import * as de from './de';
+import * as en from './en';
+import * as es from './es';
+import * as fr from './fr';
 
 export const resources = { en, es, fr, de };
 

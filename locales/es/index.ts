@@ -1,49 +1,23 @@
-import appLock from './appLock.json';
-import calendar from './calendar.json';
-import categories from './categories.json';
-import common from './common.json';
-import day from './day.json';
-import editor from './editor.json';
-import memory from './memory.json';
-import onboarding from './onboarding.json';
-import places from './places.json';
-import postcard from './postcard.json';
-import premium from './premium.json';
-import recentlyDeleted from './recentlyDeleted.json';
-import reminders from './reminders.json';
-import search from './search.json';
-import settings from './settings.json';
-import shuffle from './shuffle.json';
-import songs from './songs.json';
-import sync from './sync.json';
-import transfer from './transfer.json';
-import ui from './ui.json';
-import wheel from './wheel.json';
-import widgets from './widgets.json';
-import worldEvents from './worldEvents.json';
-
-export const es = {
-  appLock,
-  calendar,
-  categories,
-  common,
-  day,
-  editor,
-  memory,
-  onboarding,
-  places,
-  postcard,
-  premium,
-  recentlyDeleted,
-  reminders,
-  search,
-  settings,
-  shuffle,
-  songs,
-  sync,
-  transfer,
-  ui,
-  wheel,
-  widgets,
-  worldEvents,
-};
+export { default as appLock } from './appLock.json';
+export { default as calendar } from './calendar.json';
+export { default as categories } from './categories.json';
+export { default as common } from './common.json';
+export { default as day } from './day.json';
+export { default as editor } from './editor.json';
+export { default as memory } from './memory.json';
+export { default as onboarding } from './onboarding.json';
+export { default as places } from './places.json';
+export { default as postcard } from './postcard.json';
+export { default as premium } from './premium.json';
+export { default as recentlyDeleted } from './recentlyDeleted.json';
+export { default as reminders } from './reminders.json';
+export { default as search } from './search.json';
+export { default as settings } from './settings.json';
+export { default as shuffle } from './shuffle.json';
+export { default as songs } from './songs.json';
+export { default as sync } from './sync.json';
+export { default as transfer } from './transfer.json';
+export { default as ui } from './ui.json';
+export { default as wheel } from './wheel.json';
+export { default as widgets } from './widgets.json';
+export { default as worldEvents } from './worldEvents.json';
