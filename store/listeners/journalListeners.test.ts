@@ -6,6 +6,10 @@ import { prepareServices } from '@/test/support/prepareServices';
 import { startStore } from '@/test/support/startStore';
 import { getPhotoLocalUri } from '@/utils/photos';
 
+import { applicationStopped } from '../actions';
+import { journalApi } from '../api/journalApi';
+import '../api/memoryEndpoints';
+
 const NOW = Date.parse('2027-06-14T12:00:00Z');
 const photo = buildPhoto();
 const photoPath = getPhotoLocalUri(photo.id);
@@ -83,4 +87,13 @@ test('keeps a new photo whose record is not written yet', async () => {
   await runPhotoCleanup(services);
 
   expect(services.documents.hasFile(photoPath)).toBe(true);
+});
+
+test('drops the cached queries when the app stops', async () => {
+  const { store } = await startStore();
+  await store.dispatch(journalApi.endpoints.getDateCounts.initiate());
+
+  store.dispatch(applicationStopped());
+
+  expect(store.getState().journalApi.queries).toEqual({});
 });

@@ -2,7 +2,13 @@ import { isAnyOf } from '@reduxjs/toolkit';
 
 import { getExpiredMemoryIds, getReferencedPhotoIds } from '@/services/database/memoryPurge';
 
-import { applicationBackgrounded, applicationResumed, applicationStarted, journalChanged } from '../actions';
+import {
+  applicationBackgrounded,
+  applicationResumed,
+  applicationStarted,
+  applicationStopped,
+  journalChanged,
+} from '../actions';
 import { journalApi } from '../api/journalApi';
 import { purgeDeletedMemories } from '../journalWrites';
 import type { StartListening } from '../types';
@@ -11,6 +17,12 @@ export function registerJournalListeners(startListening: StartListening): void {
   startListening({
     actionCreator: journalChanged,
     effect: (_action, { dispatch }) => void dispatch(journalApi.util.invalidateTags(['Journal'])),
+  });
+
+  // Cancels the running queries and the cache's expiry timers.
+  startListening({
+    actionCreator: applicationStopped,
+    effect: (_action, { dispatch }) => void dispatch(journalApi.util.resetApiState()),
   });
 
   startListening({

@@ -1,4 +1,6 @@
-import { configure } from '@testing-library/react-native';
+import '@testing-library/react-native/dont-cleanup-after-each';
+
+import { cleanup, configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 import { setUpTranslations } from '@/services/locale/setUpTranslations';
@@ -9,6 +11,9 @@ import './setUpModal';
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
+
+// The automatic cleanup yields to the event loop first, where a pending timer updates the screen outside `act`.
+afterEach(cleanup);
 
 setUpTests();
 setUpTranslations('en');
