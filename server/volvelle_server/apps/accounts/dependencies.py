@@ -20,7 +20,7 @@ async def decode_bearer_token(
     return decode_token(settings, credentials.credentials)
 
 
-# The session can be revoked. A route with this dependency must call `get_session_account`.
+# The session can be revoked. A route with this dependency must check that it exists.
 UncheckedClaimsDependency = Annotated[TokenClaims, Depends(decode_bearer_token)]
 
 

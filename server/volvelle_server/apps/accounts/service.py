@@ -1,15 +1,15 @@
 """Locks, reads and deletes accounts."""
 
 import asyncio
+from collections.abc import Mapping
 from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Result, bindparam, delete, select
+from sqlalchemy import Executable, Row, bindparam, delete, select
 from sqlalchemy.ext.asyncio import AsyncConnection
 
-from volvelle_server.apps.accounts.models import Account, Session, SignInCode
-from volvelle_server.apps.accounts.sessions import TokenClaims
+from volvelle_server.apps.accounts.models import Account, SignInCode
 from volvelle_server.apps.live_updates.service import AccountEvent, publish_event
 from volvelle_server.apps.media.storage import PhotoStorage
 from volvelle_server.config.database import Database
@@ -17,8 +17,6 @@ from volvelle_server.config.errors import ApiError, ErrorCode
 
 SELECT_ACCOUNT = select(Account).where(Account.id == bindparam("account_id"))
 LOCK_ACCOUNT = SELECT_ACCOUNT.with_for_update()
-SELECT_SESSION_ACCOUNT = SELECT_ACCOUNT.join(Session).where(Session.id == bindparam("session_id"))
-LOCK_SESSION_ACCOUNT = SELECT_SESSION_ACCOUNT.with_for_update(of=Account)
 
 
 @dataclass(frozen=True)
@@ -36,23 +34,23 @@ async def get_account(connection: AsyncConnection, account_id: UUID, *, lock: bo
     With `lock`, other writers of the account wait until the transaction ends.
     """
     statement = LOCK_ACCOUNT if lock else SELECT_ACCOUNT
-    return parse_account(await connection.execute(statement, {"account_id": account_id}))
+    return parse_account(await get_account_row(connection, statement, {"account_id": account_id}))
 
 
-async def get_session_account(
-    connection: AsyncConnection, claims: TokenClaims, *, lock: bool
-) -> AccountState:
-    """Do the work of `check_session` and `get_account` in one round trip."""
-    statement = LOCK_SESSION_ACCOUNT if lock else SELECT_SESSION_ACCOUNT
-    parameters = {"account_id": claims.account_id, "session_id": claims.session_id}
-    return parse_account(await connection.execute(statement, parameters))
-
-
-def parse_account(result: Result[Any]) -> AccountState:
-    row = result.mappings().one_or_none()
+async def get_account_row(
+    connection: AsyncConnection, statement: Executable, parameters: Mapping[str, object]
+) -> Row[*tuple[Any, ...]]:
+    """Run `SELECT_ACCOUNT` or an extension of it. Raise `unauthorized` if it has no row."""
+    row = (await connection.execute(statement, parameters)).one_or_none()
     if row is None:
         raise ApiError(ErrorCode.UNAUTHORIZED)
-    return AccountState(**row)
+    return row
+
+
+def parse_account(row: Row[*tuple[Any, ...]]) -> AccountState:
+    return AccountState(
+        row.id, row.email, row.last_sequence, row.last_commit_token, row.max_purged_sequence
+    )
 
 
 async def erase_account(database: Database, storage: PhotoStorage, account_id: UUID) -> None:

@@ -28,9 +28,13 @@ class AccountEvent(StrEnum):
     SESSIONS_CHANGED = "sessionsChanged"
 
 
+def encode_event(account_id: UUID, event: AccountEvent) -> str:
+    return f"{account_id} {event}"
+
+
 async def publish_event(connection: AsyncConnection, account_id: UUID, event: AccountEvent) -> None:
     """Deliver `event` to every instance when the transaction of `connection` commits."""
-    await connection.execute(NOTIFY_EVENT, {"payload": f"{account_id} {event}"})
+    await connection.execute(NOTIFY_EVENT, {"payload": encode_event(account_id, event)})
 
 
 class Subscription:

@@ -11,7 +11,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from volvelle_server.apps.accounts.service import get_account
-from volvelle_server.apps.live_updates.service import AccountEvent, publish_event
+from volvelle_server.apps.live_updates.service import AccountEvent
 from volvelle_server.apps.media.models import Photo
 from volvelle_server.apps.media.schemas import PhotoResponse
 from volvelle_server.apps.media.storage import PhotoStorage, write_file_durably
@@ -61,8 +61,7 @@ async def store_photo(
                 )
             )
             # Later cursors include this commit, so a restore that loses only photos is detected.
-            await write_commit(connection, account, records=[])
-            await publish_event(connection, account_id, AccountEvent.MEDIA_CHANGED)
+            await write_commit(connection, account, [], AccountEvent.MEDIA_CHANGED)
     finally:
         await asyncio.to_thread(temporary_path.unlink, missing_ok=True)
     return photo

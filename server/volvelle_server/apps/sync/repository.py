@@ -1,23 +1,21 @@
-"""The SQL of sync. Each function runs at most one statement, however many records it handles."""
+"""Looks up, writes and purges records. Each function runs at most one statement."""
 
 import secrets
 from collections.abc import Collection, Sequence
-from dataclasses import dataclass, replace
+from dataclasses import replace
 from datetime import datetime
 from uuid import UUID
 
 from pydantic_core import to_json
-from sqlalchemy import bindparam, delete, func, select, text, update
+from sqlalchemy import delete, func, select, text, update
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from volvelle_server.apps.accounts.models import Account
 from volvelle_server.apps.accounts.service import AccountState
-from volvelle_server.apps.sync.entities import ConflictData, MemoryData
+from volvelle_server.apps.live_updates.service import CHANNEL, AccountEvent, encode_event
 from volvelle_server.apps.sync.merge import RecordKey, get_record_key
-from volvelle_server.apps.sync.models import HAS_SEQUENCE, Commit, RecordRow
+from volvelle_server.apps.sync.models import HAS_SEQUENCE, RecordRow
 from volvelle_server.apps.sync.schemas import (
-    MAX_PAGE_BYTES,
-    MAX_PAGE_RECORDS,
     RECORD_ADAPTER,
     SyncRecord,
 )
@@ -46,7 +44,7 @@ WRITE_COMMIT = text("""
         FROM ROWS FROM (
             json_to_recordset(CAST(:rows AS json))
                 AS (type text, id text, is_tombstone boolean, photo_ids uuid[]),
-            string_to_table(:payloads, chr(10))
+            string_to_table(convert_from(:payloads, 'UTF8'), chr(10))
         ) WITH ORDINALITY AS page (type, id, is_tombstone, photo_ids, payload, position)
         ON CONFLICT (id, type, account_id) DO UPDATE SET
             sequence = excluded.sequence,
@@ -58,30 +56,8 @@ WRITE_COMMIT = text("""
     )
     UPDATE accounts SET last_sequence = :sequence, last_commit_token = :token
     WHERE id = :account_id
+    RETURNING pg_notify(:channel, :notice)
 """)
-
-SELECT_PAGE = (
-    select(RecordRow.sequence, RecordRow.payload)
-    .where(
-        HAS_SEQUENCE,
-        RecordRow.account_id == bindparam("account_id"),
-        RecordRow.sequence > bindparam("after_sequence"),
-        RecordRow.sequence <= bindparam("max_sequence"),
-    )
-    .order_by(RecordRow.sequence)
-    .limit(MAX_PAGE_RECORDS + 1)
-)
-
-SELECT_COMMIT_TOKEN = select(Commit.token).where(
-    Commit.account_id == bindparam("account_id"), Commit.sequence == bindparam("sequence")
-)
-
-
-@dataclass(frozen=True)
-class Page:
-    payloads: list[bytes]
-    last_sequence: int
-    has_more: bool
 
 
 async def get_records(
@@ -98,9 +74,12 @@ async def get_records(
 
 
 async def write_commit(
-    connection: AsyncConnection, account: AccountState, records: Sequence[SyncRecord]
+    connection: AsyncConnection,
+    account: AccountState,
+    records: Sequence[SyncRecord],
+    event: AccountEvent,
 ) -> AccountState:
-    """Give `records` the next sequences, in order, and return the account's new state.
+    """Give `records` the next sequences, publish `event`, and return the account's new state.
 
     Requires the account lock, which makes commits visible in the order of their sequences.
     A commit without records still takes one sequence.
@@ -124,48 +103,20 @@ async def write_commit(
             "sequence": sequence,
             "token": token,
             "rows": to_json(rows).decode(),
-            "payloads": "\n".join(record.model_dump_json() for record in records),
+            "payloads": b"\n".join(map(to_json, records)),
+            "channel": CHANNEL,
+            "notice": encode_event(account.id, event),
         },
     )
     return replace(account, last_sequence=sequence, last_commit_token=token)
 
 
 def get_photo_ids(record: SyncRecord) -> list[str]:
-    data = record.data.memory if isinstance(record.data, ConflictData) else record.data
-    return [photo.id for photo in data.photos] if isinstance(data, MemoryData) else []
-
-
-async def read_page(
-    connection: AsyncConnection, account_id: UUID, *, after_sequence: int, max_sequence: int
-) -> Page:
-    """Return the first page of records in the range (`after_sequence`, `max_sequence`]."""
-    payloads: list[bytes] = []
-    if after_sequence < max_sequence:
-        result = await connection.execute(
-            SELECT_PAGE,
-            {
-                "account_id": account_id,
-                "after_sequence": after_sequence,
-                "max_sequence": max_sequence,
-            },
-        )
-        byte_count = 0
-        last_sequence = after_sequence
-        for sequence, payload in result.all():
-            encoded_payload = payload.encode()
-            byte_count += len(encoded_payload)
-            if len(payloads) == MAX_PAGE_RECORDS or byte_count > MAX_PAGE_BYTES:
-                return Page(payloads, last_sequence, has_more=True)
-            payloads.append(encoded_payload)
-            last_sequence = sequence
-    return Page(payloads, max_sequence, has_more=False)
-
-
-async def get_commit_token(
-    connection: AsyncConnection, account_id: UUID, sequence: int
-) -> str | None:
-    parameters = {"account_id": account_id, "sequence": sequence}
-    return await connection.scalar(SELECT_COMMIT_TOKEN, parameters)
+    if record.type == "memory" and record.data:
+        return [photo.id for photo in record.data.photos]
+    if record.type == "conflict" and record.data:
+        return [photo.id for photo in record.data.memory.photos]
+    return []
 
 
 async def purge_expired_tombstones(

@@ -5,17 +5,23 @@ from collections.abc import Sequence
 
 from sqlalchemy.ext.asyncio import AsyncConnection
 
-from volvelle_server.apps.accounts.service import AccountState, get_session_account
+from volvelle_server.apps.accounts.service import AccountState
 from volvelle_server.apps.accounts.sessions import TokenClaims
-from volvelle_server.apps.live_updates.service import AccountEvent, publish_event
-from volvelle_server.apps.sync.cursor import Cursor, build_cursor, encode_cursor, resolve_cursor
+from volvelle_server.apps.live_updates.service import AccountEvent
+from volvelle_server.apps.sync.cursor import Cursor, build_cursor, decode_cursor, encode_cursor
+from volvelle_server.apps.sync.history import (
+    Page,
+    lock_account_at_cursor,
+    read_page,
+    read_page_at_cursor,
+)
 from volvelle_server.apps.sync.merge import (
     MergeOutcome,
     RecordKey,
     get_record_key,
     merge_changes,
 )
-from volvelle_server.apps.sync.repository import Page, get_records, read_page, write_commit
+from volvelle_server.apps.sync.repository import get_records, write_commit
 from volvelle_server.apps.sync.schemas import InvalidRecord, SyncRecord
 from volvelle_server.config.database import Database
 
@@ -28,11 +34,14 @@ async def exchange_changes(
     changes: Sequence[SyncRecord | InvalidRecord],
 ) -> bytes:
     """Merge `changes`, read the next page, and return a `SyncResponse` as JSON."""
-    # A download needs a consistent view but no lock, which would cost a flush of the WAL.
-    transaction = database.begin_transaction() if changes else database.begin_snapshot()
-    async with transaction as connection:
-        account = await get_session_account(connection, claims, lock=bool(changes))
-        cursor = await resolve_cursor(connection, account, encoded_cursor)
+    cursor = None if encoded_cursor is None else decode_cursor(encoded_cursor)
+    if not changes:
+        async with database.connect_autocommit() as connection:
+            account, cursor, page = await read_page_at_cursor(connection, claims, cursor)
+        return serialize_response([], page, advance_cursor(cursor, account, page))
+
+    async with database.begin_transaction() as connection:
+        account, cursor = await lock_account_at_cursor(connection, claims, cursor)
 
         keys = {get_record_key(item) for item in changes if not isinstance(item, InvalidRecord)}
         outcomes, winners = merge_changes(changes, await get_records(connection, account.id, keys))
@@ -41,21 +50,23 @@ async def exchange_changes(
         # Winners come last and outside the page: the client sent them or has them in `results`.
         max_page_sequence = account.last_sequence + len(conflicts)
         if winners:
-            account = await write_commit(connection, account, [*conflicts, *winners.values()])
-            await publish_event(connection, account.id, AccountEvent.RECORDS_CHANGED)
+            records = [*conflicts, *winners.values()]
+            account = await write_commit(connection, account, records, AccountEvent.RECORDS_CHANGED)
         page = await read_page(
             connection,
             account.id,
             after_sequence=cursor.last_read_sequence,
             max_sequence=max_page_sequence,
         )
+    return serialize_response(outcomes, page, advance_cursor(cursor, account, page))
 
-    next_cursor = build_cursor(
+
+def advance_cursor(cursor: Cursor, account: AccountState, page: Page) -> Cursor:
+    return build_cursor(
         account,
         last_read_sequence=page.last_sequence if page.has_more else account.last_sequence,
         download_start_sequence=cursor.download_start_sequence,
     )
-    return serialize_response(outcomes, page, next_cursor)
 
 
 async def select_new_conflicts(
