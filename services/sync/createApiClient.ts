@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { MINUTE_MS } from '@/constants/time';
 import type { SyncTransport } from '@/services/syncTransport/types';
 import type { paths } from '@/types/api/schema';
-import type { ApiSchemas, SyncRecord } from '@/types/sync';
+import type { ApiSchemas } from '@/types/sync';
 
 import { ApiError, hasErrorCode } from './ApiError';
 import { sendRequest, type RequestResult } from './sendRequest';
@@ -34,7 +34,8 @@ export interface ApiClient {
   renewSession(): Promise<ApiSchemas['SessionResponse']>;
   revokeSession(): Promise<void>;
   deleteAccount(): Promise<void>;
-  exchangeChanges(cursor: string | null, changes: SyncRecord[]): Promise<ApiSchemas['SyncResponse']>;
+  /** Each of `changes` is the JSON of a `SyncRecord`, which the caller has already built to measure the page. */
+  exchangeChanges(cursor: string | null, changes: string[]): Promise<ApiSchemas['SyncResponse']>;
   /** Resolves to the `photoIds` (at most 500) that the account has no file for. */
   findMissingPhotoIds(photoIds: string[]): Promise<string[]>;
   uploadPhoto(photoId: string, bytes: Uint8Array): Promise<void>;
@@ -65,6 +66,13 @@ function encodeFilePart(bytes: Uint8Array, boundary: string): Uint8Array {
   body.set(bytes, opening.length);
   body.set(closing, opening.length + bytes.length);
   return body;
+}
+
+function serializeSyncRequest(
+  { protocolVersion, cursor }: ApiSchemas['SyncRequest'],
+  changes: string[],
+): string {
+  return `{"protocolVersion":${protocolVersion},"cursor":${JSON.stringify(cursor)},"changes":[${changes.join()}]}`;
 }
 
 export function createApiClient(transport: SyncTransport, options: ApiClientOptions): ApiClient {
@@ -113,7 +121,11 @@ export function createApiClient(transport: SyncTransport, options: ApiClientOpti
     exchangeChanges: (cursor, changes) =>
       request(
         (signal) =>
-          client.POST('/sync', { body: { protocolVersion: PROTOCOL_VERSION, cursor, changes }, signal }),
+          client.POST('/sync', {
+            body: { protocolVersion: PROTOCOL_VERSION, cursor, changes: [] },
+            bodySerializer: (body) => serializeSyncRequest(body, changes),
+            signal,
+          }),
         (data) => matchesSchema(syncSchema)(data) && data.results.length === changes.length,
         TRANSFER_TIMEOUT_MS,
       ),

@@ -10,6 +10,8 @@ const MAX_BYTES_PER_CODE_UNIT = 3;
 
 export interface OutgoingPage {
   records: SyncRecord[];
+  /** The JSON of each of `records`. */
+  serializedRecords: string[];
   /** True if more dirty rows may follow. */
   isFull: boolean;
 }
@@ -32,6 +34,7 @@ export async function readOutgoingPage(
   sentRecords: SyncRecord[],
 ): Promise<OutgoingPage> {
   const records: SyncRecord[] = [];
+  const serializedRecords: string[] = [];
   let maxByteCount = 0;
   for (const [type, table] of await getDirtyTables(executor)) {
     const sentIds = sentRecords.filter((record) => record.type === type).map((record) => record.id);
@@ -44,11 +47,14 @@ export async function readOutgoingPage(
     );
     for (const row of rows) {
       const record = convertRowToRecord(type, row);
-      maxByteCount += JSON.stringify(record).length * MAX_BYTES_PER_CODE_UNIT;
-      if (maxByteCount > MAX_PAGE_BYTES && records.length > 0) return { records, isFull: true };
+      const serializedRecord = JSON.stringify(record);
+      maxByteCount += serializedRecord.length * MAX_BYTES_PER_CODE_UNIT;
+      if (maxByteCount > MAX_PAGE_BYTES && records.length > 0)
+        return { records, serializedRecords, isFull: true };
       records.push(record);
+      serializedRecords.push(serializedRecord);
     }
-    if (records.length === MAX_PAGE_RECORD_COUNT) return { records, isFull: true };
+    if (records.length === MAX_PAGE_RECORD_COUNT) return { records, serializedRecords, isFull: true };
   }
-  return { records, isFull: false };
+  return { records, serializedRecords, isFull: false };
 }

@@ -15,7 +15,7 @@ import type { SyncContext } from './types';
 /** Bounds the loop against a server that refuses every cursor. */
 const MAX_CURSOR_RESET_COUNT = 3;
 
-const EMPTY_PAGE: OutgoingPage = { records: [], isFull: false };
+const EMPTY_PAGE: OutgoingPage = { records: [], serializedRecords: [], isFull: false };
 
 type SyncResponse = ApiSchemas['SyncResponse'];
 
@@ -60,7 +60,7 @@ async function exchangePages(context: SyncContext, onPageApplied?: PageListener)
   }));
   let response: SyncResponse | undefined;
   for (;;) {
-    const request = api.exchangeChanges(cursor, page.records);
+    const request = api.exchangeChanges(cursor, page.serializedRecords);
     const nextPage = advancePage(page, response);
     // Both settle before either throws, so that a cursor reset follows the last write.
     await Promise.allSettled([request, nextPage]);
