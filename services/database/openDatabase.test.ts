@@ -1,6 +1,6 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 
-import { openTestConnection } from '@/test/fakes/createTestDatabase';
+import { openRawTestConnection } from '@/test/fakes/createTestDatabase';
 
 import { getCategories } from './categoryQueries';
 import { openDatabase } from './openDatabase';
@@ -8,7 +8,7 @@ import { openDatabase } from './openDatabase';
 jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
 
 test('migrates the file that it opens', async () => {
-  openDatabaseAsync.mockResolvedValue(await openTestConnection());
+  openDatabaseAsync.mockResolvedValue(await openRawTestConnection());
 
   expect(await getCategories(await openDatabase('journal.db'))).toHaveLength(5);
 });

@@ -1,5 +1,6 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 
+import { cacheStatements } from './cacheStatements';
 import { createDatabase } from './createDatabase';
 import type { Database } from './types';
 
@@ -11,7 +12,7 @@ export async function openDatabase(fileName: string): Promise<Database> {
     await connection.execAsync(
       'PRAGMA busy_timeout = 5000; PRAGMA journal_mode = WAL; PRAGMA secure_delete = ON',
     );
-    return await createDatabase(connection);
+    return await createDatabase(cacheStatements(connection));
   } catch (error) {
     await connection.closeAsync();
     throw error;
