@@ -14,27 +14,33 @@ import { useServices } from '@/hooks/useServices';
 import { getCountries } from '@/utils/countries';
 import { searchCountries } from '@/utils/countrySearch';
 
-interface CountryListProps {
+interface CountrySheetProps {
+  isVisible: boolean;
   selectedCode: string;
   onSelect: (countryCode: string) => void;
+  onClose: () => void;
 }
 
-interface CountrySheetProps extends CountryListProps {
-  isVisible: boolean;
-  onClose: () => void;
+interface CountryListProps extends Pick<CountrySheetProps, 'selectedCode' | 'onSelect'> {
+  query: string;
+  onQueryChange: (query: string) => void;
 }
 
 export function CountrySheet({ isVisible, onClose, selectedCode, onSelect }: CountrySheetProps): ReactNode {
   const { t } = useTranslation('worldEvents');
+  const [query, setQuery] = useState('');
   return (
     <Sheet
       isFullHeight
       isVisible={isVisible}
       onClose={onClose}
+      onDismissed={() => setQuery('')}
       title={t('country.title')}
       subtitle={t('country.subtitle')}
     >
       <CountryList
+        query={query}
+        onQueryChange={setQuery}
         selectedCode={selectedCode}
         onSelect={(countryCode) => {
           onClose();
@@ -45,10 +51,9 @@ export function CountrySheet({ isVisible, onClose, selectedCode, onSelect }: Cou
   );
 }
 
-function CountryList({ selectedCode, onSelect }: CountryListProps): ReactNode {
+function CountryList({ query, onQueryChange, selectedCode, onSelect }: CountryListProps): ReactNode {
   const { t } = useTranslation('worldEvents');
   const { locale } = useServices();
-  const [query, setQuery] = useState('');
   const selectedFirst = getCountries(locale.language).sort(
     (first, second) => Number(second.code === selectedCode) - Number(first.code === selectedCode),
   );
@@ -56,7 +61,7 @@ function CountryList({ selectedCode, onSelect }: CountryListProps): ReactNode {
 
   return (
     <>
-      <SearchField label={t('country.search')} value={query} onChangeText={setQuery} />
+      <SearchField label={t('country.search')} value={query} onChangeText={onQueryChange} />
       {countries.length === 0 ? (
         <EmptyState
           isCompact

@@ -26,7 +26,10 @@ interface CustomPlaceFormProps {
   name: string;
   /** The place that is being renamed, or null for a new one. It is never changed, since other memories can use it. */
   original: Place | null;
+  /** Null while the pin is where it started. */
+  movedPin: Coordinate | null;
   onNameChange: (name: string) => void;
+  onPinChange: (pin: Coordinate | null) => void;
   onSubmit: (place: Place) => void;
 }
 
@@ -39,11 +42,17 @@ function useStartCoordinate(original: Place | null): Coordinate | undefined {
   return isLoading ? undefined : (earlierPlaces?.[0] ?? largestCity);
 }
 
-export function CustomPlaceForm({ name, original, onNameChange, onSubmit }: CustomPlaceFormProps): ReactNode {
+export function CustomPlaceForm({
+  name,
+  original,
+  movedPin,
+  onNameChange,
+  onPinChange,
+  onSubmit,
+}: CustomPlaceFormProps): ReactNode {
   const { t } = useTranslation('places');
   const { random } = useServices();
   const start = useStartCoordinate(original);
-  const [movedPin, setMovedPin] = useState<Coordinate | null>(null);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const pin = movedPin ?? start;
   const { data: nearest } = useGetNearestCityQuery(pin ? { lat: pin.lat, lng: pin.lng } : skipToken);
@@ -86,7 +95,11 @@ export function CustomPlaceForm({ name, original, onNameChange, onSubmit }: Cust
         selectTextOnFocus={name === original?.name}
         enterKeyHint="done"
       />
-      {start ? <PinMap start={start} caption={region} onPinChange={setMovedPin} /> : <LoadingState />}
+      {start ? (
+        <PinMap start={start} movedPin={movedPin} caption={region} onPinChange={onPinChange} />
+      ) : (
+        <LoadingState />
+      )}
       <Button label={t('form.submit')} onPress={submitPlace} style={styles.submit} />
     </>
   );

@@ -24,6 +24,8 @@ const MIN_CONTROLS_HEIGHT = 200;
 
 interface PinMapProps {
   start: Coordinate;
+  /** Where the map opens, if not on `start`. */
+  movedPin: Coordinate | null;
   /** Describes where the pin is. */
   caption: string;
   /** Receives null while the pin is on `start`. */
@@ -31,13 +33,14 @@ interface PinMapProps {
 }
 
 /** A map that moves under a pin fixed at its centre. */
-export function PinMap({ start, caption, onPinChange }: PinMapProps): ReactNode {
+export function PinMap({ start, movedPin, caption, onPinChange }: PinMapProps): ReactNode {
   const { t } = useTranslation('places');
   const styles = useStyles();
   const mapRef = useRef<MapViewHandle>(null);
   const tilesState = useMapTiles();
   const [size, measureLayout] = useLayoutSize();
-  const [camera, setCamera] = useState<Camera>({ lat: start.lat, lng: start.lng, zoom: MAX_TILE_LEVEL });
+  const { lat, lng } = movedPin ?? start;
+  const [camera, setCamera] = useState<Camera>({ lat, lng, zoom: MAX_TILE_LEVEL });
   useChangeAnnouncement(caption);
 
   function handleCameraChange(nextCamera: Camera): void {

@@ -4,6 +4,7 @@ import { getMemory } from '@/services/database/memoryQueries';
 import { buildMemory, buildPlace } from '@/test/factories';
 import { createFakeMaps } from '@/test/fakes/createFakeMaps';
 import { createFakePlaceSearch } from '@/test/fakes/createFakePlaceSearch';
+import { resumeApplication } from '@/test/support/backgroundWork';
 import { pressButton, waitForEditorToClose } from '@/test/support/editorActions';
 import { layOutMap, searchPlaces } from '@/test/support/places';
 import { renderApplication } from '@/test/support/renderApplication';
@@ -14,7 +15,7 @@ async function buildCity(query, fields = {}) {
 }
 
 /** Opens the picker of the memory `edited`. Each of `earlierPlaces` has a memory with the id `at-<name>`. */
-async function openPicker({ place = null, earlierPlaces = [], services = {} } = {}) {
+async function openPicker({ place = null, earlierPlaces = [], services = {}, settings = {} } = {}) {
   const application = await renderApplication({
     path: 'memory/edited',
     places: earlierPlaces,
@@ -25,6 +26,7 @@ async function openPicker({ place = null, earlierPlaces = [], services = {} } = 
       ),
     ],
     services,
+    settings,
   });
   await pressButton(/^Edit/);
   await pressButton(place?.name ?? 'Add a place');
@@ -90,6 +92,27 @@ test('saves a typed name at the position of the pin', async () => {
   await pressButton('Use this place');
 
   expect(await saveAndReadPlace(services)).toMatchObject({ name: 'Tyddyn Bach', lat: 52.5, lng: -3.9 });
+});
+
+test('keeps a moved pin while the app lock covers the app', async () => {
+  const NativeMapView = jest.fn(() => null);
+  const services = await openPicker({
+    services: { maps: { ...createFakeMaps(), NativeMapView } },
+    settings: { appLockEnabled: true },
+  });
+  await searchPlaces('Tyddyn Bach');
+  await pressButton('Add “Tyddyn Bach”');
+  await layOutMap('pin-map');
+  await waitFor(() => expect(NativeMapView).toHaveBeenCalled());
+  await act(() => NativeMapView.mock.lastCall[0].onCameraChange({ lat: 52.5, lng: -3.9, zoom: 6 }));
+
+  await act(() => services.lifecycle.emit('background'));
+  await resumeApplication(services);
+  await layOutMap('pin-map');
+
+  expect(NativeMapView.mock.lastCall[0].initialCamera).toMatchObject({ lat: 52.5, lng: -3.9 });
+  await pressButton('Use this place');
+  expect(await saveAndReadPlace(services)).toMatchObject({ lat: 52.5, lng: -3.9 });
 });
 
 test.each([

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Sheet } from '@/components/layout/Sheet';
 import type { Place } from '@/types/journal';
+import type { Coordinate } from '@/types/places';
 
 import { CustomPlaceForm } from './CustomPlaceForm';
 import { PlaceSearchPage } from './PlaceSearchPage';
@@ -28,18 +29,20 @@ export function PlacePickerSheet({
   // The search text is also a new place's name, so that neither is lost when the page changes.
   const [query, setQuery] = useState('');
   const [ownName, setOwnName] = useState(currentPlace?.name ?? '');
+  const [movedPin, setMovedPin] = useState<Coordinate | null>(null);
+
+  function openForm(form: 'create' | 'rename'): void {
+    setMovedPin(null);
+    setPage(form);
+  }
 
   function renderPage(): ReactNode {
+    const formProps = { movedPin, onPinChange: setMovedPin, onSubmit: onChange };
     if (page === 'create')
-      return <CustomPlaceForm name={query} onNameChange={setQuery} original={null} onSubmit={onChange} />;
+      return <CustomPlaceForm name={query} onNameChange={setQuery} original={null} {...formProps} />;
     if (page === 'rename')
       return (
-        <CustomPlaceForm
-          name={ownName}
-          onNameChange={setOwnName}
-          original={currentPlace}
-          onSubmit={onChange}
-        />
+        <CustomPlaceForm name={ownName} onNameChange={setOwnName} original={currentPlace} {...formProps} />
       );
     return (
       <PlaceSearchPage
@@ -48,8 +51,8 @@ export function PlacePickerSheet({
         currentPlace={currentPlace}
         onQueryChange={setQuery}
         onSelect={onChange}
-        onCreate={() => setPage('create')}
-        onRename={() => setPage('rename')}
+        onCreate={() => openForm('create')}
+        onRename={() => openForm('rename')}
       />
     );
   }
