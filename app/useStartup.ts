@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 
+import { setSystemUiOpen } from '@/components/layout/useIsFirstModal';
 import { trackSystemUi } from '@/services/lifecycle/trackSystemUi';
 import type { Services } from '@/services/types';
 import { createStore, type AppStore } from '@/store/createStore';
@@ -27,7 +28,7 @@ function loadServicesOnce(loadServices: LoadServices): Promise<Services> {
 
 async function runStartup(loadServices: LoadServices): Promise<Startup> {
   try {
-    const services = trackSystemUi(await loadServicesOnce(loadServices));
+    const services = trackSystemUi(await loadServicesOnce(loadServices), setSystemUiOpen);
     const store = await createStore(services);
     return { status: 'ready', services: deferIncomingContent(services, store), store };
   } catch (error) {

@@ -1,10 +1,17 @@
 import { useEffect, useId, useSyncExternalStore } from 'react';
 
 let queuedIds: string[] = [];
+let isSystemUiOpen = false;
 const listeners = new Set<() => void>();
 
 function setQueuedIds(ids: string[]): void {
   queuedIds = ids;
+  listeners.forEach((listener) => listener());
+}
+
+/** A picker, a share sheet or a prompt comes before every modal in the queue. */
+export function setSystemUiOpen(isOpen: boolean): void {
+  isSystemUiOpen = isOpen;
   listeners.forEach((listener) => listener());
 }
 
@@ -23,5 +30,5 @@ export function useIsFirstModal(isQueued: boolean): boolean {
     return () => setQueuedIds(queuedIds.filter((queuedId) => queuedId !== id));
   }, [id, isQueued]);
 
-  return useSyncExternalStore(subscribe, () => queuedIds[0] === id);
+  return useSyncExternalStore(subscribe, () => !isSystemUiOpen && queuedIds[0] === id);
 }

@@ -5,23 +5,31 @@ import type { LifecycleState } from './types';
 
 /** Android's text share resolves as soon as it has launched the chooser, before the app leaves the foreground. */
 const LAUNCH_WINDOW_MS = 1_000;
+/** A call can resolve while its picker is still sliding out. */
+const EXIT_TRANSITION_MS = 600;
 
 /**
  * Returns `services` with a `lifecycle` that tells its listeners when a picker, the share sheet or a prompt that the
- * app opened has caused a state change. Add every new method that opens system UI here.
+ * app opened has caused a state change. Add every new method that opens system UI here. `onOpenChange` receives
+ * whether any is on screen.
  */
-export function trackSystemUi(services: Services): Services {
+export function trackSystemUi(services: Services, onOpenChange: (isOpen: boolean) => void): Services {
   const { clock, deviceAuthentication, deviceCalendar, deviceLocation, entitlements, lifecycle } = services;
   const { musicCatalog, notifications, photoPicker, shareSheet, transferFiles } = services;
   let pendingCallCount = 0;
   let launchWindowEnd = 0;
+  let exitTimer: ReturnType<typeof setTimeout> | undefined;
+  onOpenChange(false);
 
   async function trackCall<Result>(openSystemUi: () => Promise<Result>): Promise<Result> {
     pendingCallCount += 1;
+    clearTimeout(exitTimer);
+    onOpenChange(true);
     try {
       return await openSystemUi();
     } finally {
       pendingCallCount -= 1;
+      if (pendingCallCount === 0) exitTimer = setTimeout(() => onOpenChange(false), EXIT_TRANSITION_MS);
     }
   }
 

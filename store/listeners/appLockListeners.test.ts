@@ -16,7 +16,7 @@ async function startUnlocked(settings = {}) {
   const fakes = await createTestServices();
   const { store, services } = await startStore({
     settings: { appLockEnabled: true, ...settings },
-    services: trackSystemUi(fakes),
+    services: trackSystemUi(fakes, () => {}),
   });
   await flushBackgroundWork();
   fakes.deviceAuthentication.setResult('cancelled');
