@@ -3,6 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 
 import { AppLockGate } from '@/components/features/appLock/AppLockGate';
+import { BackgroundFailureNotice } from '@/components/features/backgroundFailures/BackgroundFailureNotice';
 import { ToastHost } from '@/components/ui/Toast';
 import { themes } from '@/constants/theme';
 import { useServices } from '@/hooks/useServices';
@@ -36,6 +37,7 @@ export function ApplicationContent(): ReactNode {
         <AppLockGate>
           <ApplicationNavigation />
           <ToastHost />
+          <BackgroundFailureNotice />
         </AppLockGate>
       </ErrorBoundary>
     </ThemeProvider>

@@ -6,6 +6,8 @@ import { getLocalDate } from '@/utils/dates';
 import { buildWidgetEntries, WIDGET_DAY_COUNT } from '@/utils/widgetEntries';
 
 import { applicationResumed, applicationStarted, journalChanged } from '../actions';
+import { backgroundRetryRequested } from '../slices/backgroundFailures/backgroundFailuresSlice';
+import { runBackgroundTask } from '../slices/backgroundFailures/runBackgroundTask';
 import { entitlementChanged } from '../slices/entitlement/entitlementSlice';
 import { jobFinished } from '../slices/sync/syncSlice';
 import { todayChanged } from '../slices/today/todaySlice';
@@ -17,6 +19,7 @@ const isRefreshTrigger = isAnyOf(
   journalChanged,
   todayChanged,
   entitlementChanged,
+  backgroundRetryRequested,
 );
 
 /** A synced memory's photo arrives after its `journalChanged`. */
@@ -44,7 +47,9 @@ function refreshWidgets(): AppThunk<Promise<void>> {
 }
 
 export function registerWidgetListeners(startListening: StartListening): void {
-  const requestRefresh = coalesceRuns((dispatch: AppDispatch) => dispatch(refreshWidgets()));
+  const requestRefresh = coalesceRuns((dispatch: AppDispatch) =>
+    dispatch(runBackgroundTask('widgets', refreshWidgets())),
+  );
 
   startListening({
     predicate: (action, state, previousState) =>

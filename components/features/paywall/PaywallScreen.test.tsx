@@ -99,17 +99,17 @@ describe('purchase', () => {
 
   test('completes the action that opened the Paywall', async () => {
     await renderApplication({ path: 'settings' });
-    await pressButton('Widgets');
-    expect(await screen.findByText('A memory at a glance')).toBeVisible();
+    await pressButton('Export');
+    expect(await screen.findByText('Yours to take away')).toBeVisible();
 
     await pressButton(PURCHASE_LABEL);
 
-    expect(await screen.findByText('To add one')).toBeVisible();
+    expect(await screen.findByText('Nothing to pack yet')).toBeVisible();
   });
 
   test('closing the Paywall drops that action', async () => {
     await renderApplication({ path: 'settings' });
-    await pressButton('Widgets');
+    await pressButton('Export');
     await pressButton('Close');
 
     await pressButton('Get Premium');

@@ -10,7 +10,8 @@ import { spacing } from '@/constants/theme';
 import { usePaywall } from '@/hooks/usePaywall';
 import { useToday } from '@/hooks/useToday';
 import { useGetWidgetPreviewsQuery } from '@/store/api/widgetEndpoints';
-import { useAppSelector } from '@/store/hooks';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { backgroundRetryRequested } from '@/store/slices/backgroundFailures/backgroundFailuresSlice';
 import type { RootScreenProps } from '@/types/navigation';
 import { buildMessageTile } from '@/utils/widgetEntries';
 
@@ -23,9 +24,11 @@ const STEPS = [
 ] as const;
 
 export function WidgetsScreen({ navigation }: RootScreenProps<'Widgets'>): ReactNode {
-  const { t } = useTranslation('widgets');
+  const { t } = useTranslation(['widgets', 'common']);
+  const dispatch = useAppDispatch();
   const { isPremium, openPaywall } = usePaywall();
   const isAppLockEnabled = useAppSelector((state) => state.settings.appLockEnabled);
+  const hasUpdateFailed = useAppSelector((state) => state.backgroundFailures.widgets !== undefined);
   const { data: tiles, isError, refetch } = useGetWidgetPreviewsQuery(useToday());
   const platform = Platform.OS === 'android' ? 'android' : 'ios';
   const isEmpty = tiles?.length === 0;
@@ -38,6 +41,16 @@ export function WidgetsScreen({ navigation }: RootScreenProps<'Widgets'>): React
           message={t('notices.failed')}
           actionLabel={t('notices.retry')}
           onAction={refetch}
+        />
+      );
+    }
+    if (hasUpdateFailed) {
+      return (
+        <Notice
+          tone="error"
+          message={t('common:backgroundFailures.widgets')}
+          actionLabel={t('notices.retry')}
+          onAction={() => dispatch(backgroundRetryRequested('widgets'))}
         />
       );
     }
@@ -58,19 +71,26 @@ export function WidgetsScreen({ navigation }: RootScreenProps<'Widgets'>): React
     return <Notice message={t('notices.empty')} actionLabel={t('notices.addMemory')} onAction={onAction} />;
   }
 
-  // The last preview shows what replaces the memories on the Home Screen, if anything does.
-  const coverKind = isPremium ? isAppLockEnabled && 'private' : 'locked';
-  const coverTile = coverKind ? buildMessageTile(coverKind) : undefined;
+  function renderPreviews(): ReactNode {
+    if (isAppLockEnabled)
+      return <WidgetPreview size="medium" tile={buildMessageTile(isPremium ? 'private' : 'locked')} />;
+    if (isError) return null;
+    if (isEmpty)
+      return <WidgetPreview size="medium" tile={buildMessageTile(isPremium ? 'empty' : 'locked')} />;
+    return (
+      <>
+        <WidgetPreview size="medium" tile={tiles?.[0]} />
+        <View style={styles.smallPreviews}>
+          <WidgetPreview size="small" tile={tiles?.[1]} />
+          <WidgetPreview size="small" tile={isPremium ? tiles?.[2] : buildMessageTile('locked')} />
+        </View>
+      </>
+    );
+  }
 
   return (
     <ScrollScreen title={t('title')} subtitle={t('subtitle')} onBack={navigation.goBack}>
-      {!isError && <WidgetPreview size="medium" tile={isEmpty ? buildMessageTile('empty') : tiles?.[0]} />}
-      {!isError && !isEmpty && (
-        <View style={styles.smallPreviews}>
-          <WidgetPreview size="small" tile={tiles?.[1]} />
-          <WidgetPreview size="small" tile={coverTile ?? tiles?.[2]} />
-        </View>
-      )}
+      {renderPreviews()}
       {renderNotice()}
       <SectionGroup title={t('steps.title')} footer={t('steps.footer')}>
         {STEPS.map(({ key, icon }) => (

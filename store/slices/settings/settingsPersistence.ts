@@ -1,7 +1,14 @@
+import { isAnyOf } from '@reduxjs/toolkit';
+
+import { applicationBackgrounded, applicationResumed } from '../../actions';
 import type { AppThunk, StartListening } from '../../types';
+import { backgroundRetryRequested } from '../backgroundFailures/backgroundFailuresSlice';
+import { runBackgroundTask } from '../backgroundFailures/runBackgroundTask';
 import { DEFAULT_SETTINGS, settingsChanged, settingsLoaded } from './settingsSlice';
 
 export const SETTINGS_KEY = 'settings';
+
+const isRetryTrigger = isAnyOf(applicationBackgrounded, applicationResumed, backgroundRetryRequested);
 
 /** A field that is not stored takes its default, so a release can add settings without a migration. */
 export function loadSettings(): AppThunk<Promise<void>> {
@@ -12,10 +19,15 @@ export function loadSettings(): AppThunk<Promise<void>> {
   };
 }
 
+function saveSettings(): AppThunk<Promise<void>> {
+  return (_dispatch, getState, { keyValueStore }) =>
+    keyValueStore.setItem(SETTINGS_KEY, JSON.stringify(getState().settings));
+}
+
 export function registerSettingsListeners(startListening: StartListening): void {
   startListening({
-    actionCreator: settingsChanged,
-    effect: (_action, { extra, getState }) =>
-      extra.keyValueStore.setItem(SETTINGS_KEY, JSON.stringify(getState().settings)),
+    predicate: (action, { backgroundFailures }) =>
+      settingsChanged.match(action) || (backgroundFailures.settings !== undefined && isRetryTrigger(action)),
+    effect: (_action, { dispatch }) => dispatch(runBackgroundTask('settings', saveSettings())),
   });
 }

@@ -8,13 +8,13 @@ import { usePaywall } from '@/hooks/usePaywall';
 export function WidgetsRow(): ReactNode {
   const { t } = useTranslation('widgets');
   const navigation = useNavigation();
-  const { isPremium, runWithPremium } = usePaywall();
+  const { isPremium } = usePaywall();
   return (
     <SectionRow
       icon="grid"
       title={t('title')}
       isLocked={!isPremium}
-      onPress={() => runWithPremium('widgets', () => navigation.navigate('Widgets'))}
+      onPress={() => navigation.navigate('Widgets')}
     />
   );
 }
