@@ -10,6 +10,7 @@ import { registerJournalListeners } from './listeners/journalListeners';
 import { registerLifecycleListeners } from './listeners/lifecycleListeners';
 import { registerReminderListeners } from './listeners/reminderListeners';
 import { registerSearchListeners } from './listeners/searchListeners';
+import { registerShareListeners } from './listeners/shareListeners';
 import { registerSyncListeners } from './listeners/syncListeners';
 import { registerTransferListeners } from './listeners/transferListeners';
 import { registerWidgetListeners } from './listeners/widgetListeners';
@@ -28,6 +29,7 @@ const LISTENER_REGISTRATIONS = [
   registerJournalListeners,
   registerEntitlementListeners,
   registerAppLockListeners,
+  registerShareListeners,
   registerReminderListeners,
   registerWidgetListeners,
   registerCalendarListeners,

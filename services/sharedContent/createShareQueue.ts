@@ -6,7 +6,7 @@ interface ShareQueue extends SharedContent {
   enqueue(share: IncomingShare): void;
 }
 
-/** Buffers shares while there is no listener: during start-up and until the first unlock. */
+/** Buffers shares while there is no listener, as during start-up. */
 export function createShareQueue(): ShareQueue {
   const pendingShares: IncomingShare[] = [];
   let activeListener: ((share: IncomingShare) => void) | null = null;

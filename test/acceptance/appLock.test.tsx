@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildMemory } from '@/test/factories';
 import { createFakeDeviceAuthentication } from '@/test/fakes/createFakeDeviceAuthentication';
 import { flushBackgroundWork, resumeApplication } from '@/test/support/backgroundWork';
-import { pressButton } from '@/test/support/editorActions';
+import { openEditor, pressButton, readDrafts } from '@/test/support/editorActions';
 import { renderApplication } from '@/test/support/renderApplication';
 import { DEEP_LINK_PREFIX } from '@/utils/deepLinks';
 
@@ -123,6 +123,63 @@ test('a share waits behind the lock and then opens the Editor', async () => {
 
   await unlock(services);
   expect(await screen.findByDisplayValue('Shared words')).toBeOnTheScreen();
+});
+
+test.each([
+  ['before the first unlock', 'cancelled'],
+  ['after locking again', 'succeeded'],
+])('a share that arrives %s is a draft at once', async (_moment, launchResult) => {
+  const services = await launchWithLock(launchResult);
+  await lockAgain(services);
+
+  await act(async () => services.sharedContent.sendShare({ text: 'Shared words' }));
+  await flushBackgroundWork();
+
+  expect(await readDrafts(services)).toMatchObject([{ note: 'Shared words' }]);
+});
+
+test('a share that arrives before the first unlock opens after it', async () => {
+  const services = await launchWithLock('cancelled');
+  await act(async () => services.sharedContent.sendShare({ text: 'Shared words' }));
+
+  await unlock(services);
+
+  expect(await screen.findByDisplayValue('Shared words')).toBeOnTheScreen();
+});
+
+describe('text typed in a sheet is hidden by the lock and returns after it', () => {
+  async function pressButtons(names) {
+    for (const name of names) await pressButton(name);
+  }
+
+  test.each([
+    ['Search songs or artists', ['Add a song']],
+    ['Song title', ['Add a song', 'Type it in yourself']],
+    ['Search places', ['Add a place']],
+    ['Name', ['Add a place', 'Set a pin on the map']],
+    ['Name', [/^Category/, 'New category']],
+  ])('%s, after %p', async (label, buttonNames) => {
+    const services = await launchWithLock('succeeded');
+    await openEditor();
+    await pressButtons(buttonNames);
+    await expectTextToSurviveLock(services, label);
+  });
+
+  test('the country search', async () => {
+    const services = await launchWithLock('succeeded', { path: 'settings' });
+    await pressButtons(['World events', 'Country']);
+    await expectTextToSurviveLock(services, 'Search countries');
+  });
+
+  async function expectTextToSurviveLock(services, label) {
+    await fireEvent.changeText(await screen.findByLabelText(label), 'Secret words');
+    await lockAgain(services);
+    expect(screen.queryByDisplayValue('Secret words')).toBeNull();
+
+    await unlock(services);
+
+    expect(await screen.findByLabelText(label)).toHaveDisplayValue('Secret words');
+  }
 });
 
 test('turning the lock on removes journal content from the widgets', async () => {

@@ -1,5 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -9,52 +9,36 @@ import { Card } from '@/components/ui/Card';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Text } from '@/components/ui/Text';
 import { useOmissionMessage } from '@/hooks/useOmissionMessage';
-import { useServices } from '@/hooks/useServices';
 import { createThemedStyles } from '@/hooks/useTheme';
-import type { IncomingShare } from '@/services/sharedContent/types';
-import { importShare } from '@/store/draftWrites';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { hasContent } from '@/utils/drafts';
-import { toOperationError } from '@/utils/errors';
+import { selectIsCovered } from '@/store/slices/appLock/appLockSlice';
+import { shareFailureDismissed, shareOpened, type ShareFailure } from '@/store/slices/shares/sharesSlice';
 
-/** Stores each incoming share as a draft at once, and opens it in an Editor of its own after onboarding. */
+/** Opens each share's draft in an Editor of its own, after onboarding and the unlock. */
 export function SharedContentHandler(): ReactNode {
   const { t } = useTranslation(['editor', 'common']);
   const styles = useStyles();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const { sharedContent } = useServices();
   const getOmissionMessage = useOmissionMessage();
-  const hasCompletedOnboarding = useAppSelector((state) => state.settings.hasCompletedOnboarding);
-  const [draftIds, setDraftIds] = useState<string[]>([]);
-  const openedDraftCount = useRef(0);
-  const [pendingCount, setPendingCount] = useState(0);
-  const [failure, setFailure] = useState({ isVisible: false, message: '' });
-
-  const showFailure = (message: string): void => setFailure({ isVisible: true, message });
-  const hideFailure = (): void => setFailure({ ...failure, isVisible: false });
-
-  const storeShare = useEffectEvent(async (share: IncomingShare) => {
-    setPendingCount((count) => count + 1);
-    try {
-      const draft = await dispatch(importShare(share));
-      if (hasContent(draft)) setDraftIds((earlierIds) => [...earlierIds, draft.id]);
-      else showFailure(getOmissionMessage(draft.omissions) || t('share.unreadable'));
-    } catch (error) {
-      showFailure(t(`common:errors.${toOperationError(error).code}`));
-    }
-    setPendingCount((count) => count - 1);
-  });
-
-  useEffect(() => sharedContent.subscribe((share) => void storeShare(share)), [sharedContent]);
+  const { pendingCount, unopenedDraftIds, lastFailure, isFailureDismissed } = useAppSelector(
+    (state) => state.shares,
+  );
+  const canOpen = useAppSelector((state) => state.settings.hasCompletedOnboarding && !selectIsCovered(state));
+  const draftId = unopenedDraftIds[0];
 
   useEffect(() => {
-    if (!hasCompletedOnboarding) return;
-    for (const draftId of draftIds.slice(openedDraftCount.current)) {
-      navigation.dispatch(StackActions.push('Editor', { draftId }));
-    }
-    openedDraftCount.current = draftIds.length;
-  }, [draftIds, hasCompletedOnboarding, navigation]);
+    if (!canOpen || draftId === undefined) return;
+    navigation.dispatch(StackActions.push('Editor', { draftId }));
+    dispatch(shareOpened(draftId));
+  }, [canOpen, draftId, dispatch, navigation]);
+
+  const hideFailure = (): void => void dispatch(shareFailureDismissed());
+
+  function getFailureMessage(failure: ShareFailure): string {
+    if ('error' in failure) return t(`common:errors.${failure.error.code}`);
+    return getOmissionMessage(failure.omissions) || t('share.unreadable');
+  }
 
   return (
     <>
@@ -66,14 +50,14 @@ export function SharedContentHandler(): ReactNode {
         </View>
       )}
       <Sheet
-        isVisible={failure.isVisible}
+        isVisible={lastFailure !== null && !isFailureDismissed}
         waitsForOtherModals
         onClose={hideFailure}
         title={t('share.failedTitle')}
         footer={<Button label={t('share.acknowledge')} onPress={hideFailure} />}
       >
         <Text variant="note" tone="secondary">
-          {failure.message}
+          {lastFailure && getFailureMessage(lastFailure)}
         </Text>
       </Sheet>
     </>

@@ -7,12 +7,12 @@ import { selectIsCovered } from './appLockSlice';
 
 type Subscribe<Value> = (listener: (value: Value) => void) => () => void;
 
-/** Returns `services` whose deep links, opened notifications and shares wait, in order, while the app is covered. */
+/** Returns `services` whose deep links and opened notifications wait, in order, while the app is covered. */
 export function deferIncomingContent(
   services: Services,
   store: Pick<Store<RootState>, 'getState' | 'subscribe'>,
 ): Services {
-  const { links, notifications, sharedContent } = services;
+  const { links, notifications } = services;
 
   function runWhenUncovered(callback: () => void): void {
     if (!selectIsCovered(store.getState())) return callback();
@@ -41,6 +41,5 @@ export function deferIncomingContent(
     ...services,
     links: { ...links, getInitialUrl, subscribe: deferEvents(links.subscribe) },
     notifications: { ...notifications, subscribe: deferEvents(notifications.subscribe) },
-    sharedContent: { subscribe: deferEvents(sharedContent.subscribe) },
   };
 }
