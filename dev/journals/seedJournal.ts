@@ -1,16 +1,15 @@
 import { Asset } from 'expo-asset';
 
-import { categoryTable, memoryTable, placeTable, songTable } from '@/services/database/tables';
 import type { Services } from '@/services/types';
 import type { Photo } from '@/types/journal';
 import { getLocalDate } from '@/utils/dates';
 
 import { getSwitch, type Switches } from '../switches';
-import { buildSyncFields } from './buildMemory';
 import { buildSampleMemories } from './buildSampleMemories';
-import { generateMemories } from './generateMemories';
+import { generateJournal } from './generateJournal';
 import { SAMPLE_PHOTO_ASSETS, type SamplePhotoName } from './samplePhotos';
 import { SAMPLE_CATEGORIES, SAMPLE_PLACES, SAMPLE_SONGS } from './sampleRecords';
+import { writeJournalRecords } from './writeJournalRecords';
 
 const SEEDED_KEY = 'isSeeded';
 const TEN_YEARS_IN_DAYS = 3_653;
@@ -23,10 +22,6 @@ async function importSamplePhotos({ photos, random }: Services): Promise<Record<
   return Object.fromEntries(await Promise.all(entries));
 }
 
-function addSyncFields<Entity extends { id: string }>(entities: Record<string, Entity>) {
-  return Object.values(entities).map((entity) => ({ ...entity, ...buildSyncFields(entity.id) }));
-}
-
 /** Fills the `sample` or the `large` journal the first time that it opens. */
 export async function seedJournal(services: Services, journal: Switches['journal']): Promise<void> {
   const { clock, database, keyValueStore } = services;
@@ -34,22 +29,20 @@ export async function seedJournal(services: Services, journal: Switches['journal
 
   const today = getLocalDate(clock.now(), clock.getTimeZone());
   const photos = await importSamplePhotos(services);
-  const memories =
+  const records =
     journal === 'sample'
-      ? buildSampleMemories(today, photos)
-      : generateMemories({
+      ? {
+          categories: Object.values(SAMPLE_CATEGORIES),
+          songs: Object.values(SAMPLE_SONGS),
+          places: Object.values(SAMPLE_PLACES),
+          memories: buildSampleMemories(today, photos),
+        }
+      : generateJournal({
           count: Number(getSwitch('largeSize')),
           dayCount: TEN_YEARS_IN_DAYS,
           today,
-          noteLength: 200,
           photos: Object.values(photos),
         });
-
-  await database.runTransaction(async (transaction) => {
-    await categoryTable.upsert(transaction, addSyncFields(SAMPLE_CATEGORIES));
-    await songTable.upsert(transaction, addSyncFields(SAMPLE_SONGS));
-    await placeTable.upsert(transaction, addSyncFields(SAMPLE_PLACES));
-    await memoryTable.upsert(transaction, memories);
-  });
+  await writeJournalRecords(database, records);
   await keyValueStore.setItem(SEEDED_KEY, 'true');
 }
