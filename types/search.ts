@@ -30,4 +30,11 @@ export interface SearchPage {
   criteria: SearchCriteria;
   results: SearchResult[];
   nextCursor: SearchCursor | null;
+  /** While older memories wait for indexing, the searched fraction of the journal. Null once the search is complete. */
+  progress: number | null;
+}
+
+export interface MatchCount {
+  date: LocalDate;
+  count: number;
 }

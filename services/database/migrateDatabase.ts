@@ -3,15 +3,17 @@ import { WORLD_EVENTS_MIGRATION } from './migrations/002-world-events';
 import { CALENDAR_MIGRATION } from './migrations/003-calendar';
 import { SYNC_MIGRATION } from './migrations/004-sync';
 import { SEARCH_MIGRATION } from './migrations/005-search';
+import { LARGE_JOURNALS_MIGRATION } from './migrations/006-large-journals';
 import type { Database } from './types';
 
 /** `PRAGMA user_version` is the number of applied migrations. Append only: a released migration never changes. */
-const MIGRATIONS = [
+export const MIGRATIONS = [
   JOURNAL_MIGRATION,
   WORLD_EVENTS_MIGRATION,
   CALENDAR_MIGRATION,
   SYNC_MIGRATION,
   SEARCH_MIGRATION,
+  LARGE_JOURNALS_MIGRATION,
 ];
 
 export class DatabaseTooNewError extends Error {}

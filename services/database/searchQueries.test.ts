@@ -4,7 +4,8 @@ import { parseSearchTerms } from '@/utils/search/matching';
 
 import { deleteMemory, restoreMemory } from './memoryCommands';
 import { purgeMemories } from './memoryPurge';
-import { getSearchDateCounts, SEARCH_PAGE_SIZE, searchMemories } from './searchQueries';
+import { INDEX_CHUNK_SIZE, updateSearchIndex } from './searchIndex';
+import { getMatchCounts, SEARCH_PAGE_SIZE, searchMemories } from './searchQueries';
 import { memoryTable, placeTable, songTable } from './tables';
 
 const NO_FILTERS = { categoryId: null, year: null, hasPhoto: false, hasSong: false, hasPlace: false };
@@ -124,9 +125,7 @@ describe('index maintenance', () => {
   test('keeps one entry after a date change', async () => {
     await addMemories({ ...memory, date: '2019-01-02' });
 
-    expect(await getSearchDateCounts(database, buildCriteria('snow'))).toEqual([
-      { date: '2019-01-02', personalCount: 1, eventCount: 0 },
-    ]);
+    expect(await getMatchCounts(database, buildCriteria('snow'))).toEqual([{ date: '2019-01-02', count: 1 }]);
   });
 
   test('includes a song that arrives after its memory', async () => {
@@ -169,6 +168,40 @@ describe('index maintenance', () => {
     await database.execAsync('DELETE FROM memories');
 
     expect(await getEntries()).toEqual([]);
+  });
+});
+
+describe('with more stale entries than one chunk', () => {
+  const buildOldMemories = (fields = {}) =>
+    Array.from({ length: 4 * INDEX_CHUNK_SIZE - 1 }, () => ({ date: '2001-01-01', note: 'old', ...fields }));
+
+  test('finds the newest memory at once', async () => {
+    await addMemories(...buildOldMemories(), { id: 'newest', date: '2026-01-01', note: 'snow' });
+
+    expect(await findIds('snow')).toEqual(['newest']);
+  });
+
+  test('reports the searched fraction of the journal', async () => {
+    await addMemories(...buildOldMemories(), {});
+
+    expect((await searchMemories(database, buildCriteria('snow'))).progress).toBe(0.25);
+  });
+
+  test('is complete after indexing, even if every stale memory is deleted', async () => {
+    await addMemories(...Array.from({ length: 6 }, () => buildOldMemories({ deletedAt: 1 })).flat());
+
+    await updateSearchIndex(database);
+
+    expect((await searchMemories(database, buildCriteria('old'))).progress).toBeNull();
+  });
+
+  test('counts every match', async () => {
+    const memories = buildOldMemories();
+    await addMemories(...memories);
+
+    expect(await getMatchCounts(database, buildCriteria('old'))).toEqual([
+      { date: '2001-01-01', count: memories.length },
+    ]);
   });
 });
 

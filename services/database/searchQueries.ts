@@ -1,11 +1,10 @@
-import type { LocalDate } from '@/types/dates';
-import type { SearchCriteria, SearchCursor, SearchPage, SearchResult } from '@/types/search';
+import type { MatchCount, SearchCriteria, SearchCursor, SearchPage, SearchResult } from '@/types/search';
 import { buildDate } from '@/utils/dates';
-import type { DialDateCount } from '@/utils/dial/marks';
 import { buildSnippet } from '@/utils/search/matching';
 
 import { selectMemorySummaries } from './memoryQueries';
-import { updateSearchIndex } from './searchIndex';
+import { indexNewestChunk, updateSearchIndex } from './searchIndex';
+import { selectAsJson } from './selectAsJson';
 import type { Database, SqlExecutor, SqlValue } from './types';
 
 export const SEARCH_PAGE_SIZE = 30;
@@ -21,7 +20,8 @@ function getRarestSuffix(term: string): string {
   return characters.slice(ranks.indexOf(Math.min(...ranks))).join('');
 }
 
-function buildWhereClause(
+/** Returns the SQL that follows `SELECT <columns>`. */
+function buildMatchClause(
   { terms, categoryId, year, hasPhoto, hasSong, hasPlace }: SearchCriteria,
   cursor: SearchCursor | null,
 ): { sql: string; parameters: SqlValue[] } {
@@ -41,7 +41,10 @@ function buildWhereClause(
   for (const substring of new Set([...terms.map(getRarestSuffix), ...terms])) {
     addCondition('text GLOB ?', `*${substring.replace(GLOB_METACHARACTERS, '[$&]')}*`);
   }
-  return { sql: `WHERE ${conditions.join(' AND ')}`, parameters };
+  return {
+    sql: `FROM searchEntries INDEXED BY searchEntriesByDate WHERE ${conditions.join(' AND ')}`,
+    parameters,
+  };
 }
 
 async function getResults(
@@ -51,25 +54,27 @@ async function getResults(
 ): Promise<SearchResult[]> {
   const clause = 'WHERE id IN (SELECT value FROM json_each(?))';
   const parameters = [JSON.stringify(memoryIds)];
-  const memories = await selectMemorySummaries(executor, `${clause} ORDER BY date DESC, id DESC`, parameters);
-  const noteRows = await executor.getAllAsync<{ id: string; note: string }>(
-    `SELECT id, note FROM memories ${clause}`,
-    parameters,
-  );
+  const [memories, noteRows] = await Promise.all([
+    selectMemorySummaries(executor, `${clause} ORDER BY date DESC, id DESC`, parameters),
+    executor.getAllAsync<{ id: string; note: string }>(`SELECT id, note FROM memories ${clause}`, parameters),
+  ]);
   const notesById = new Map(noteRows.map(({ id, note }) => [id, note]));
   return memories.map((memory) => ({ memory, snippet: buildSnippet(notesById.get(memory.id) ?? '', terms) }));
 }
 
-/** Returns the page of live memories after `cursor` that match `criteria`, newest first. */
+/**
+ * Returns the page of live memories after `cursor` that match `criteria`, newest first. It does not wait for a long
+ * indexing run: the page's `progress` says if older memories were left out.
+ */
 export async function searchMemories(
   database: Database,
   criteria: SearchCriteria,
   cursor: SearchCursor | null = null,
 ): Promise<SearchPage> {
-  await updateSearchIndex(database);
-  const { sql, parameters } = buildWhereClause(criteria, cursor);
+  const progress = await indexNewestChunk(database);
+  const { sql, parameters } = buildMatchClause(criteria, cursor);
   const matches = await database.getAllAsync<SearchCursor>(
-    `SELECT date, memoryId FROM searchEntries ${sql} ORDER BY date DESC, memoryId DESC LIMIT ${SEARCH_PAGE_SIZE + 1}`,
+    `SELECT date, memoryId ${sql} ORDER BY date DESC, memoryId DESC LIMIT ${SEARCH_PAGE_SIZE + 1}`,
     parameters,
   );
   const memoryIds = matches.slice(0, SEARCH_PAGE_SIZE).map((match) => match.memoryId);
@@ -77,22 +82,18 @@ export async function searchMemories(
     criteria,
     results: await getResults(database, memoryIds, criteria.terms),
     nextCursor: matches.length > SEARCH_PAGE_SIZE ? matches[SEARCH_PAGE_SIZE - 1]! : null,
+    progress,
   };
 }
 
 /** Returns one count for each date with a memory that matches `criteria`, in date order. */
-export async function getSearchDateCounts(
-  database: Database,
-  criteria: SearchCriteria,
-): Promise<DialDateCount[]> {
+export async function getMatchCounts(database: Database, criteria: SearchCriteria): Promise<MatchCount[]> {
   await updateSearchIndex(database);
-  const { sql, parameters } = buildWhereClause(criteria, null);
-  const [row] = await database.getAllAsync<{ counts: string }>(
-    `SELECT json_group_array(json_array(date, personalCount, eventCount)) AS counts
-     FROM (SELECT date, sum(kind = 'personal') AS personalCount, sum(kind = 'event') AS eventCount
-           FROM searchEntries ${sql} GROUP BY date ORDER BY date)`,
+  const { sql, parameters } = buildMatchClause(criteria, null);
+  return selectAsJson(
+    database,
+    "json_object('date', date, 'count', count)",
+    `SELECT date, count(*) AS count ${sql} GROUP BY date ORDER BY date`,
     parameters,
   );
-  const counts: [LocalDate, number, number][] = JSON.parse(row!.counts);
-  return counts.map(([date, personalCount, eventCount]) => ({ date, personalCount, eventCount }));
 }

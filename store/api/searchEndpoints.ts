@@ -1,6 +1,5 @@
-import { getSearchDateCounts, searchMemories } from '@/services/database/searchQueries';
-import type { SearchCriteria, SearchCursor, SearchPage } from '@/types/search';
-import type { DialDateCount } from '@/utils/dial/marks';
+import { getMatchCounts, searchMemories } from '@/services/database/searchQueries';
+import type { MatchCount, SearchCriteria, SearchCursor, SearchPage } from '@/types/search';
 
 import { createQueryFn } from './createQueryFn';
 import { journalApi } from './journalApi';
@@ -14,11 +13,11 @@ const searchApi = journalApi.injectEndpoints({
       ),
       providesTags: ['Journal'],
     }),
-    getSearchDateCounts: build.query<DialDateCount[], SearchCriteria>({
-      queryFn: createQueryFn((criteria, { services }) => getSearchDateCounts(services.database, criteria)),
+    getMatchCounts: build.query<MatchCount[], SearchCriteria>({
+      queryFn: createQueryFn((criteria, { services }) => getMatchCounts(services.database, criteria)),
       providesTags: ['Journal'],
     }),
   }),
 });
 
-export const { useGetSearchDateCountsQuery, useSearchMemoriesInfiniteQuery } = searchApi;
+export const { useGetMatchCountsQuery, useSearchMemoriesInfiniteQuery } = searchApi;

@@ -2,6 +2,8 @@ import fc from 'fast-check';
 
 import { DAY_MS } from '@/constants/time';
 import { generateMemories } from '@/dev/journals/generateMemories';
+import { createInMemoryCalendar } from '@/dev/standIns/createInMemoryCalendar';
+import { AUDIT_EVENT_COUNT } from '@/services/database/calendarQueries';
 import { deleteMemory, restoreMemory, saveMemory, setMemoryMuted } from '@/services/database/memoryCommands';
 import { memoryTable } from '@/services/database/tables';
 import { buildMemory, buildMemoryInput } from '@/test/factories';
@@ -215,6 +217,60 @@ describe('recovery', () => {
     await resumeNextDay(services);
 
     expect(calendar.getEvents()).toEqual([FERRY_EVENT]);
+  });
+});
+
+describe('with more events than one audit compares', () => {
+  const MEMORY_COUNT = 2 * AUDIT_EVENT_COUNT;
+  const startLargeCalendar = () => startCalendar({ memories: buildJournal(MEMORY_COUNT) });
+
+  test('a relaunch lists only some of the years', async () => {
+    const { services, calendar } = await startLargeCalendar();
+    const listEvents = jest.spyOn(calendar.getCalendars()[0], 'listEvents');
+
+    await startCalendar({ services, memories: [] });
+
+    const listedEvents = await Promise.all(listEvents.mock.results.map((result) => result.value));
+    expect(listedEvents.flat().length).toBeLessThan(0.7 * MEMORY_COUNT);
+  });
+
+  test('successive audits restore the events deleted by hand in every year', async () => {
+    const { services, calendar } = await startLargeCalendar();
+    for (const date of ['2020-03-01', '2021-03-01']) {
+      const [event] = await calendar.getCalendars()[0].listEvents({ startDate: date, endDate: date });
+      await event.delete();
+    }
+
+    await resumeNextDay(services);
+    await resumeNextDay(services);
+
+    expect(calendar.getEvents()).toHaveLength(MEMORY_COUNT);
+  });
+
+  test('a new calendar with the id of a deleted one gets every event', async () => {
+    const { services, calendar } = await startLargeCalendar();
+    const [deletedCalendar] = calendar.getCalendars();
+    await deletedCalendar.delete();
+    const newCalendar = createInMemoryCalendar(deletedCalendar.id, calendar.onWrite);
+    calendar.createCalendar.mockResolvedValueOnce(newCalendar);
+
+    await resumeApplication(services);
+
+    expect(newCalendar.getEvents()).toHaveLength(MEMORY_COUNT);
+  });
+
+  test('buying again adds the events of every year', async () => {
+    const { store, services, calendar } = await startCalendar({ memories: [] });
+    services.entitlements.setAccount('lapsed');
+    await resumeApplication(services);
+    await memoryTable.upsert(services.database, buildJournal(MEMORY_COUNT));
+    store.dispatch(journalChanged({ origin: 'remote' }));
+    await flushBackgroundWork();
+
+    services.entitlements.setAccount('yearly');
+    await resumeApplication(services);
+
+    expect(calendar.getEvents()).toHaveLength(MEMORY_COUNT);
   });
 });
 

@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { INDEX_CHUNK_SIZE } from '@/services/database/searchIndex';
 import { SEARCH_PAGE_SIZE } from '@/services/database/searchQueries';
 import { buildMemory, buildPhoto, buildPlace } from '@/test/factories';
 import { pressButton } from '@/test/support/editorActions';
@@ -94,6 +95,26 @@ test('loads the next page at the end of the list', async () => {
   await waitFor(() =>
     expect(screen.getByTestId('search-results').props.data).toHaveLength(SEARCH_PAGE_SIZE + 1),
   );
+});
+
+describe('in a journal that is still being indexed', () => {
+  const PARTIAL_TITLE = 'Still searching older memories';
+
+  beforeEach(async () => {
+    const newerMemories = Array.from({ length: INDEX_CHUNK_SIZE }, () => buildMemory({ date: '2026-03-01' }));
+    await openSearch([...MEMORIES, ...newerMemories]);
+    await typeQuery('snow');
+    await screen.findByText(PARTIAL_TITLE);
+  });
+
+  test('does not claim that nothing matches', () => {
+    expect(screen.queryByText('No memories match')).toBeNull();
+  });
+
+  test('completes the results by itself', async () => {
+    expect(await findMatches()).toEqual(['snow', 'Snow']);
+    expect(screen.queryByText(PARTIAL_TITLE)).toBeNull();
+  });
 });
 
 test('a failed search can be retried', async () => {

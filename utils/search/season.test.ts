@@ -1,6 +1,6 @@
 import { getMatchSeason } from './season';
 
-const getSeason = (dates) => getMatchSeason(dates.map((date) => ({ date, personalCount: 1, eventCount: 0 })));
+const getSeason = (dates) => getMatchSeason(dates.map((date) => ({ date, count: 1 })));
 
 test.each([
   ['singleDay', 5, 5, ['2020-06-14', '2021-06-14']],

@@ -1,6 +1,6 @@
 import type { MonthDay } from '@/types/dates';
+import type { MatchCount } from '@/types/search';
 import { getMonthDay } from '@/utils/dates';
-import type { DialDateCount } from '@/utils/dial/marks';
 
 const MONTH_INDEXES = Array.from({ length: 12 }, (_, index) => index);
 const SEASON_MONTH_COUNT = 3;
@@ -27,14 +27,14 @@ function findMaximum<Item>(items: Item[], getValue: (item: Item) => number): Ite
   return items.reduce((maximum, item) => (getValue(item) > getValue(maximum) ? item : maximum));
 }
 
-/** Describes where in the year the matches fall. `dateCounts` must not be empty. */
-export function getMatchSeason(dateCounts: readonly DialDateCount[]): MatchSeason {
+/** Describes where in the year the matches fall. `matchCounts` must not be empty. */
+export function getMatchSeason(matchCounts: readonly MatchCount[]): MatchSeason {
   const dayCounts = new Map<MonthDay, number>();
   const monthCounts = MONTH_INDEXES.map(() => 0);
-  for (const { date, personalCount, eventCount } of dateCounts) {
+  for (const { date, count } of matchCounts) {
     const monthDay = getMonthDay(date);
-    dayCounts.set(monthDay, (dayCounts.get(monthDay) ?? 0) + personalCount + eventCount);
-    monthCounts[getMonthIndex(monthDay)]! += personalCount + eventCount;
+    dayCounts.set(monthDay, (dayCounts.get(monthDay) ?? 0) + count);
+    monthCounts[getMonthIndex(monthDay)]! += count;
   }
   const countMatches = (firstMonthIndex: number, monthCount: number): number =>
     MONTH_INDEXES.slice(0, monthCount).reduce(

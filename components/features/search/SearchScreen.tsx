@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -13,13 +13,14 @@ import { SearchField } from '@/components/ui/SearchField';
 import { spacing } from '@/constants/theme';
 import { useBottomClearance } from '@/hooks/useBottomClearance';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
-import { useSearchMemoriesInfiniteQuery } from '@/store/api/searchEndpoints';
 import type { SearchFilters, SearchResult } from '@/types/search';
 import { parseSearchTerms } from '@/utils/search/matching';
 
 import { FilterChips } from './FilterChips';
+import { SearchProgressCard } from './SearchProgressCard';
 import { SearchResultCard } from './SearchResultCard';
 import { SeasonCard } from './SeasonCard';
+import { useSearchResults } from './useSearchResults';
 
 const TYPING_DEBOUNCE_MS = 120;
 const MAX_QUERY_LENGTH = 200;
@@ -43,28 +44,33 @@ export function SearchScreen(): ReactNode {
   const hasFilters = Object.values(filters).some(Boolean);
   const hasCriteria = terms.length > 0 || hasFilters;
 
-  // `data` keeps the previous results while the next ones load, so the list does not flicker during typing.
-  const { data, isError, isFetching, hasNextPage, fetchNextPage, refetch } = useSearchMemoriesInfiniteQuery(
+  const { firstPage, results, progress, isError, loadNextPage, retrySearch } = useSearchResults(
     { ...filters, terms },
-    { skip: !hasCriteria },
+    !hasCriteria,
   );
-  const pages = hasCriteria && !isError ? data?.pages : undefined;
-  const results = useMemo(() => pages?.flatMap((page) => page.results) ?? [], [pages]);
-  const shownCriteria = pages?.[0]?.criteria;
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [debouncedQuery, filters]);
+
+  function renderHeader(): ReactElement | null {
+    if (progress !== null) return <SearchProgressCard progress={progress} />;
+    return firstPage && results.length > 0 ? <SeasonCard firstPage={firstPage} /> : null;
+  }
 
   function renderPlaceholder(): ReactElement {
     if (!hasCriteria)
       return <EmptyState illustration="search" title={t('start.title')} message={t('start.message')} />;
     if (isError) {
       return (
-        <ErrorState title={t('errorTitle')} message={t('memory:detail.errorMessage')} onAction={refetch} />
+        <ErrorState
+          title={t('errorTitle')}
+          message={t('memory:detail.errorMessage')}
+          onAction={retrySearch}
+        />
       );
     }
-    if (!pages) return <LoadingState message={t('loading')} />;
+    if (!firstPage || progress !== null) return <LoadingState message={t('loading')} />;
     return (
       <EmptyState
         illustration="memories"
@@ -96,12 +102,10 @@ export function SearchScreen(): ReactNode {
           testID="search-results"
           data={results}
           keyExtractor={(result) => result.memory.id}
-          renderItem={({ item }) => <SearchResultCard result={item} terms={shownCriteria!.terms} />}
-          ListHeaderComponent={
-            shownCriteria && results.length > 0 ? <SeasonCard criteria={shownCriteria} /> : null
-          }
+          renderItem={({ item }) => <SearchResultCard result={item} terms={firstPage!.criteria.terms} />}
+          ListHeaderComponent={renderHeader()}
           ListEmptyComponent={renderPlaceholder()}
-          onEndReached={() => hasNextPage && !isFetching && void fetchNextPage()}
+          onEndReached={loadNextPage}
           keyboardDismissMode="on-drag"
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, { paddingBottom: bottomClearance }]}

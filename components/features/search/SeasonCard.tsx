@@ -11,8 +11,8 @@ import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useToday } from '@/hooks/useToday';
-import { useGetSearchDateCountsQuery } from '@/store/api/searchEndpoints';
-import type { SearchCriteria } from '@/types/search';
+import { useGetMatchCountsQuery } from '@/store/api/searchEndpoints';
+import type { MatchCount, SearchPage } from '@/types/search';
 import { getMonthDay, getYear } from '@/utils/dates';
 import { getMatchSeason, type MatchSeason } from '@/utils/search/season';
 
@@ -52,13 +52,27 @@ function SeasonText({ season, firstYear, lastYear }: SeasonTextProps): ReactNode
   );
 }
 
-/** Shows where in the year all matches fall. Its scan of the whole journal runs after the first page is shown. */
-export function SeasonCard({ criteria }: { criteria: SearchCriteria }): ReactNode {
+/** Returns the counts in date order. A search with more than one page needs a scan of the whole journal for them. */
+function useMatchCounts({ criteria, results, nextCursor }: SearchPage): {
+  matchCounts: MatchCount[] | undefined;
+  isError: boolean;
+} {
+  const hasAllMatches = nextCursor === null;
+  const { data, isError } = useGetMatchCountsQuery(criteria, { skip: hasAllMatches });
+  const pageCounts = useMemo(
+    () => results.map(({ memory }) => ({ date: memory.date, count: 1 })).reverse(),
+    [results],
+  );
+  return hasAllMatches ? { matchCounts: pageCounts, isError: false } : { matchCounts: data, isError };
+}
+
+/** Shows where in the year all matches fall. */
+export function SeasonCard({ firstPage }: { firstPage: SearchPage }): ReactNode {
   const today = useToday();
   const isLargeText = useIsLargeText();
   const dialSize = useIsShortWindow() ? SHORT_WINDOW_DIAL_SIZE : DIAL_SIZE;
-  const { data: dateCounts, isError } = useGetSearchDateCountsQuery(criteria);
-  const season = useMemo(() => (dateCounts?.length ? getMatchSeason(dateCounts) : null), [dateCounts]);
+  const { matchCounts, isError } = useMatchCounts(firstPage);
+  const season = useMemo(() => (matchCounts?.length ? getMatchSeason(matchCounts) : null), [matchCounts]);
   if (isError) return null;
 
   return (
@@ -71,11 +85,11 @@ export function SeasonCard({ criteria }: { criteria: SearchCriteria }): ReactNod
         />
         {season && <MatchSpokes dayCounts={season.dayCounts} monthDay={season.peakMonthDay} />}
       </View>
-      {season && dateCounts && (
+      {season && matchCounts && (
         <SeasonText
           season={season}
-          firstYear={getYear(dateCounts[0]!.date)}
-          lastYear={getYear(dateCounts.at(-1)!.date)}
+          firstYear={getYear(matchCounts[0]!.date)}
+          lastYear={getYear(matchCounts.at(-1)!.date)}
         />
       )}
     </Card>

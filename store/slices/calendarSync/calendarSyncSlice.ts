@@ -22,7 +22,7 @@ interface CalendarSyncState {
   /** Set during a run with many writes. */
   progress: CalendarProgress | null;
   problem: CalendarProblem | null;
-  /** The last comparison of every event with the journal, since launch. */
+  /** The last comparison of whole years with the journal, since launch. */
   lastAudit: CalendarAudit | null;
   /** Calendar sync turned itself off, and the user has not been told yet. */
   isStopUnannounced: boolean;

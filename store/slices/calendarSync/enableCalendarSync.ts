@@ -1,3 +1,4 @@
+import { stopCalendarTracking } from '@/services/database/calendarQueries';
 import type { JournalCalendar } from '@/services/deviceCalendar/types';
 
 import type { AppThunk } from '../../types';
@@ -34,10 +35,13 @@ export function enableCalendarSync(acceptedAccountName: string | null): AppThunk
 
 /** Returns null instead if the calendar would be in a cloud account that the user has not accepted. */
 export function createJournalCalendar(): AppThunk<Promise<JournalCalendar | null>> {
-  return async (_dispatch, _getState, { deviceCalendar, keyValueStore }) => {
+  return async (_dispatch, _getState, { database, deviceCalendar, keyValueStore }) => {
     const accountName = await deviceCalendar.getCloudAccountName();
     const isAccepted =
       accountName === null || accountName === (await keyValueStore.getItem(ACCEPTED_ACCOUNT_KEY));
-    return isAccepted ? deviceCalendar.createCalendar() : null;
+    if (!isAccepted) return null;
+    // Android can reuse the id of a deleted calendar, whose audits say nothing about the new one.
+    await stopCalendarTracking(database);
+    return deviceCalendar.createCalendar();
   };
 }

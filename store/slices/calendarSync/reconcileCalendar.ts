@@ -4,6 +4,7 @@ import {
   deleteCalendarChanges,
   getAuditRanges,
   getCalendarChanges,
+  recordAudit,
   startCalendarTracking,
 } from '@/services/database/calendarQueries';
 import { planCalendarWrites } from '@/services/deviceCalendar/planCalendarWrites';
@@ -38,7 +39,7 @@ function turnOffCalendarSync(problem: CalendarProblem): AppThunk {
   };
 }
 
-/** Compares every event once a day, after a failure and in a new scope, and otherwise only the dates that changed. */
+/** Audits whole years at launch, once a day, after a failure and in a new scope. Otherwise compares the changed dates. */
 function updateEvents(calendar: JournalCalendar): AppThunk<Promise<void>> {
   return async (dispatch, getState, { database }) => {
     const today = getState().today.date;
@@ -48,8 +49,11 @@ function updateEvents(calendar: JournalCalendar): AppThunk<Promise<void>> {
     const isAudit = lastAudit?.date !== today || lastAudit.scope !== scope;
     if (isAudit) await startCalendarTracking(database);
     const changes = await getCalendarChanges(database);
-    const ranges = isAudit ? await getAuditRanges(database, changes.ranges, getYear(today)) : changes.ranges;
     const fallbackTitle = i18next.t('calendar:untitledEvent');
+    const configuration = JSON.stringify([calendar.id, scope, fallbackTitle]);
+    const ranges = isAudit
+      ? await getAuditRanges(database, configuration, changes.ranges, getYear(today))
+      : changes.ranges;
     const canCreateEvents = scope === 'allEvents';
     const writes = await planCalendarWrites({ database, calendar, ranges, fallbackTitle, canCreateEvents });
 
@@ -62,6 +66,7 @@ function updateEvents(calendar: JournalCalendar): AppThunk<Promise<void>> {
       }
       await applyWrite();
     }
+    if (isAudit) await recordAudit(database, configuration);
     await deleteCalendarChanges(database, changes.lastSequence);
     dispatch(calendarSyncSucceeded({ date: today, scope }));
   };
