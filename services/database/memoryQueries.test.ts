@@ -47,6 +47,15 @@ test('counts personal, event and resurfacing memories per date', async () => {
   ]);
 });
 
+test('returns the same date counts after an edit that changes none', async () => {
+  const database = await createJournal([{ date: '2022-01-10' }]);
+  const dateCounts = await getDateCounts(database);
+
+  await database.execAsync("UPDATE memories SET note = 'Edited'");
+
+  expect(await getDateCounts(database)).toBe(dateCounts);
+});
+
 test('the date counts equal a recount after any sequence of writes', async () => {
   const database = await createTestDatabase();
   const writeArbitrary = fc.record({

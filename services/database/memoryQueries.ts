@@ -1,8 +1,11 @@
+import { lruMemoize } from '@reduxjs/toolkit';
+
 import type { LocalDate, MonthDay } from '@/types/dates';
 import type { DateCount, MemoryDetails, MemorySummary } from '@/types/journal';
 import { getAnniversaryMonthDays } from '@/utils/anniversaries';
 
 import type { SqlRow, Table } from './defineTable';
+import { selectJsonText } from './selectAsJson';
 import { categoryTable, memoryTable, placeTable, songTable } from './tables';
 import type { SqlExecutor, SqlValue } from './types';
 
@@ -20,6 +23,11 @@ const RELATION_COLUMNS = `
 
 const SUMMARY_COLUMNS = `id, date, title, categoryId, kind, sourceEventId, songId, placeId, isMuted,
   continuationOfId, createdAt, photos, substr(note, 1, ${EXCERPT_LENGTH}) AS excerpt`;
+
+export interface PageRange {
+  offset: number;
+  limit: number;
+}
 
 function parseRelation<Entity>(table: Table<Entity>, json: SqlValue | undefined): Entity | null {
   return typeof json === 'string' ? table.parseRow(JSON.parse(json)) : null;
@@ -69,21 +77,29 @@ export async function getMemory(executor: SqlExecutor, memoryId: string): Promis
   return row ? parseMemoryWithRelations(row) : null;
 }
 
-/** Returns one count for each date that has a live memory, in date order. */
+const parseDateCounts = lruMemoize((json: string): DateCount[] =>
+  (JSON.parse(json) as [LocalDate, number, number, number][]).map(
+    ([date, personalCount, eventCount, resurfacingCount]) => ({
+      date,
+      personalCount,
+      eventCount,
+      resurfacingCount,
+    }),
+  ),
+);
+
+/**
+ * Returns one count for each date that has a live memory, in date order. Until a count changes, every caller gets the
+ * same array and must not modify it.
+ */
 export async function getDateCounts(executor: SqlExecutor): Promise<DateCount[]> {
-  // One JSON value crosses the native boundary much faster than thousands of rows.
-  const [row] = await executor.getAllAsync<{ counts: string }>(
-    `SELECT json_group_array(json_array(date, personalCount, eventCount, resurfacingCount)) AS counts
-     FROM (SELECT * FROM dateCounts ORDER BY date)`,
-    [],
+  return parseDateCounts(
+    await selectJsonText(
+      executor,
+      'json_array(date, personalCount, eventCount, resurfacingCount)',
+      'SELECT * FROM dateCounts ORDER BY date',
+    ),
   );
-  const counts: [LocalDate, number, number, number][] = JSON.parse(row!.counts);
-  return counts.map(([date, personalCount, eventCount, resurfacingCount]) => ({
-    date,
-    personalCount,
-    eventCount,
-    resurfacingCount,
-  }));
 }
 
 /**

@@ -2,22 +2,21 @@ import type { MemorySummary, Place } from '@/types/journal';
 import type { VisitedPlace } from '@/types/places';
 import { createVersion, type WriteContext } from '@/utils/versions';
 
-import { selectMemorySummaries } from './memoryQueries';
+import { selectMemorySummaries, type PageRange } from './memoryQueries';
+import { selectAsJson } from './selectAsJson';
 import { placeTable } from './tables';
 import type { SqlExecutor } from './types';
 
 const LIVE_MEMORIES_OF_PLACE = 'FROM memories WHERE placeId = places.id AND memories.deletedAt IS NULL';
 
 /** `query` selects the columns of `places` and `memoryCount`. */
-async function selectPlaces(executor: SqlExecutor, query: string): Promise<VisitedPlace[]> {
-  // One JSON value crosses the native boundary much faster than thousands of rows.
-  const [row] = await executor.getAllAsync<{ places: string }>(
-    `SELECT json_group_array(json_object('id', id, 'name', name, 'region', region, 'lat', lat, 'lng', lng,
-       'favourite', json(iif(favourite, 'true', 'false')), 'source', source, 'memoryCount', memoryCount)) AS places
-     FROM (${query})`,
-    [],
+function selectPlaces(executor: SqlExecutor, query: string): Promise<VisitedPlace[]> {
+  return selectAsJson(
+    executor,
+    `json_object('id', id, 'name', name, 'region', region, 'lat', lat, 'lng', lng,
+       'favourite', json(iif(favourite, 'true', 'false')), 'source', source, 'memoryCount', memoryCount)`,
+    query,
   );
-  return JSON.parse(row!.places);
 }
 
 /** Returns the favourite places that have a live memory, those with the most memories first. */
@@ -44,7 +43,7 @@ export function getEarlierPlaces(executor: SqlExecutor): Promise<VisitedPlace[]>
 export function getPlaceMemories(
   executor: SqlExecutor,
   placeId: string,
-  { offset, limit }: { offset: number; limit: number },
+  { offset, limit }: PageRange,
 ): Promise<MemorySummary[]> {
   return selectMemorySummaries(
     executor,

@@ -64,4 +64,5 @@ test.each([
   const database = await createJournal([buildMemory(fields)]);
 
   expect(await pickRandomMemory(database, createFakeRandomSource(), TODAY, [])).toMatchObject(fields);
+  expect(await countShuffleMemories(database, TODAY)).toBe(1);
 });

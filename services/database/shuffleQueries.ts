@@ -10,8 +10,15 @@ import type { SqlExecutor } from './types';
 const ELIGIBLE_CONDITION = 'date < ? AND NOT isMuted AND deletedAt IS NULL';
 const SAMPLE_SIZE = 32;
 
-export function countShuffleMemories(executor: SqlExecutor, today: LocalDate): Promise<number> {
-  return countRows(executor, `memories WHERE ${ELIGIBLE_CONDITION}`, [today]);
+/** `dateCounts` has the unmuted personal memories, which spares a scan of them all. */
+export async function countShuffleMemories(executor: SqlExecutor, today: LocalDate): Promise<number> {
+  const [row] = await executor.getAllAsync<{ count: number }>(
+    `SELECT (SELECT coalesce(sum(resurfacingCount), 0) FROM dateCounts WHERE date < ?)
+          + (SELECT count(*) FROM memories INDEXED BY worldEventMemories
+             WHERE kind = 'event' AND ${ELIGIBLE_CONDITION}) AS count`,
+    [today, today],
+  );
+  return row!.count;
 }
 
 /** Returns how many of `memoryIds` are still eligible for Shuffle. */

@@ -14,14 +14,14 @@ export interface JournalTotals {
 
 export async function getJournalTotals(executor: SqlExecutor): Promise<JournalTotals> {
   const [counts] = await executor.getAllAsync<Omit<JournalTotals, 'yearCounts'>>(
-    `SELECT (SELECT count(*) FROM memories WHERE deletedAt IS NULL) AS memoryCount,
-            (SELECT count(DISTINCT value ->> 'id') FROM memories, json_each(photos)
+    `SELECT (SELECT coalesce(sum(personalCount + eventCount), 0) FROM dateCounts) AS memoryCount,
+            (SELECT count(DISTINCT value ->> 'id') FROM memories INDEXED BY memoriesWithPhotos, json_each(photos)
              WHERE photos != '[]' AND deletedAt IS NULL) AS photoCount`,
     [],
   );
   const years = await executor.getAllAsync<{ year: number; memoryCount: number }>(
-    `SELECT CAST(substr(date, 1, 4) AS INTEGER) AS year, count(*) AS memoryCount
-     FROM memories WHERE deletedAt IS NULL AND kind = 'personal' GROUP BY year`,
+    `SELECT CAST(substr(date, 1, 4) AS INTEGER) AS year, sum(personalCount) AS memoryCount
+     FROM dateCounts WHERE personalCount > 0 GROUP BY year`,
     [],
   );
   return { ...counts!, yearCounts: years.map(({ year, memoryCount }) => [year, memoryCount]) };

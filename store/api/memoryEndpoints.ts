@@ -12,6 +12,8 @@ const memoryApi = journalApi.injectEndpoints({
     getDateCounts: build.query<DateCount[], void>({
       queryFn: createQueryFn((_, { services }) => getDateCounts(services.database)),
       providesTags: ['Journal'],
+      // getDateCounts already keeps the identity of an unchanged result, without comparing thousands of objects.
+      structuralSharing: false,
     }),
     getDayMemories: build.query<MemorySummary[], { monthDay: MonthDay; year: number }>({
       queryFn: createQueryFn(({ monthDay, year }, { services }) =>

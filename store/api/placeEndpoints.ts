@@ -12,8 +12,7 @@ import type { Coordinate, VisitedPlace } from '@/types/places';
 
 import { createQueryFn, createWriteFn } from './createQueryFn';
 import { journalApi } from './journalApi';
-
-const MEMORIES_PER_PAGE = 30;
+import { getPageRange, OFFSET_PAGINATION } from './pagination';
 
 export interface MapTiles {
   /** Relative to the cache. */
@@ -33,13 +32,9 @@ const placeApi = journalApi.injectEndpoints({
       providesTags: ['Journal'],
     }),
     getPlaceMemories: build.infiniteQuery<MemorySummary[], string, number>({
-      infiniteQueryOptions: {
-        initialPageParam: 0,
-        getNextPageParam: (lastPage, _pages, offset) =>
-          lastPage.length === MEMORIES_PER_PAGE ? offset + MEMORIES_PER_PAGE : undefined,
-      },
+      infiniteQueryOptions: OFFSET_PAGINATION,
       queryFn: createQueryFn(({ queryArg, pageParam }, { services }) =>
-        getPlaceMemories(services.database, queryArg, { offset: pageParam, limit: MEMORIES_PER_PAGE }),
+        getPlaceMemories(services.database, queryArg, getPageRange(pageParam)),
       ),
       providesTags: ['Journal'],
     }),

@@ -91,14 +91,22 @@ export function buildRingsPath({ radii }: RingLayout): string {
   return radii.map(buildCircle).join('');
 }
 
+/** By ring radius, then day index. Formatting coordinates is most of the cost of a redraw. */
+const dotCommandsByRadius = new Map<number, string[]>();
+
+function getDotCommand(radius: number, dayIndex: number): string {
+  if (!dotCommandsByRadius.has(radius)) dotCommandsByRadius.set(radius, new Array<string>(DAY_COUNT));
+  // The segment has a length because not every renderer draws the caps of an empty one.
+  return (dotCommandsByRadius.get(radius)![dayIndex] ??=
+    `M${formatPolarPoint(radius, dayIndex * DEGREES_PER_DAY)}h.01`);
+}
+
 /** Builds two paths whatever the number of `dateCounts`, which keeps the dial's SVG element count constant. */
 export function buildMarkPaths(dateCounts: readonly DialDateCount[], layout: RingLayout): MarkPaths {
   const dots: string[] = [];
   buildRingMasks(dateCounts, layout).forEach((ringMask, dayIndex) => {
     layout.radii.forEach((radius, ringIndex) => {
-      // The segment has a length because not every renderer draws the caps of an empty one.
-      if (includesRing(ringMask, ringIndex))
-        dots.push(`M${formatPolarPoint(radius, dayIndex * DEGREES_PER_DAY)}h.01`);
+      if (includesRing(ringMask, ringIndex)) dots.push(getDotCommand(radius, dayIndex));
     });
   });
   const memoryCounts = countMemoriesByDay(dateCounts, layout.year);
