@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { MAX_TILE_LEVEL, MAX_ZOOM } from '@/constants/map';
+import { PROPERTY_OPTIONS } from '@/test/support/arbitraries';
 
 import {
   fitCamera,
@@ -33,6 +34,7 @@ test('a fitted camera has every coordinate in view', () => {
       const camera = fitCamera(coordinates, SIZE, INSETS);
       return coordinates.every((item) => isInView(item, camera, SIZE, INSETS));
     }),
+    PROPERTY_OPTIONS,
   );
 });
 

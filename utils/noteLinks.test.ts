@@ -1,5 +1,7 @@
 import fc from 'fast-check';
 
+import { PROPERTY_OPTIONS } from '@/test/support/arbitraries';
+
 import { splitNoteIntoSegments } from './noteLinks';
 
 const getLinks = (note) =>
@@ -32,6 +34,6 @@ test('keeps every character of the note', () => {
       const segments = splitNoteIntoSegments(note);
       expect(segments.map((segment) => segment.text).join('')).toBe(note);
     }),
-    { seed: 1 },
+    PROPERTY_OPTIONS,
   );
 });

@@ -25,8 +25,9 @@ test('is not shown while the app lock covers the app', async () => {
 test('closes on Android’s Back', async () => {
   const onClose = jest.fn();
   await render(<TestSheet onClose={onClose} />);
+  const [modal] = screen.container.queryAll(({ type }) => type === 'Modal');
 
-  await fireEvent(screen.getByText('Category'), 'requestClose');
+  await fireEvent(modal, 'requestClose');
 
   expect(onClose).toHaveBeenCalledTimes(1);
 });

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import { buildMemory, buildMemoryInput, buildWriteContext } from '@/test/factories';
 import { createTestDatabase } from '@/test/fakes/createTestDatabase';
+import { PROPERTY_OPTIONS } from '@/test/support/arbitraries';
 
 import { deleteMemory, restoreMemory, saveMemory } from './memoryCommands';
 import { getDateCounts } from './memoryQueries';
@@ -43,7 +44,7 @@ test('no sequence of free saves, date changes, deletions and restores leaves two
         for (const { personalCount } of await getDateCounts(database)) expect(personalCount).toBeLessThan(2);
       }
     }),
-    { numRuns: 300 },
+    { ...PROPERTY_OPTIONS, numRuns: 300 },
   );
 });
 

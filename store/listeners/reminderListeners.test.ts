@@ -2,6 +2,7 @@ import { waitFor } from '@testing-library/react-native';
 
 import { deleteMemory, saveMemory, setMemoryMuted } from '@/services/database/memoryCommands';
 import { buildMemory, buildMemoryInput } from '@/test/factories';
+import { resumeApplication } from '@/test/support/backgroundWork';
 import { startStore } from '@/test/support/startStore';
 import { buildDate, MONTH_DAYS } from '@/utils/dates';
 
@@ -19,11 +20,6 @@ async function startReminders({ memories = [MEMORY], reminderTime = '09:00' } = 
   });
   await waitFor(() => expect(store.getState().reminders.status).toBe('scheduled'));
   return { store, ...services };
-}
-
-function resumeApplication(lifecycle) {
-  lifecycle.emit('background');
-  lifecycle.emit('active');
 }
 
 const write = (store, command, ...values) =>
@@ -137,7 +133,7 @@ test('reschedules in the new zone after a time-zone change', async () => {
   const { clock, lifecycle, notifications } = await startReminders();
 
   clock.setTimeZone('Pacific/Auckland');
-  resumeApplication(lifecycle);
+  await resumeApplication({ lifecycle });
 
   await waitFor(() =>
     expect(notifications.getScheduled()).toMatchObject(
@@ -150,7 +146,7 @@ test('reports a permission revoked while the app was in the background', async (
   const { store, lifecycle, notifications } = await startReminders();
 
   notifications.setPermission(false);
-  resumeApplication(lifecycle);
+  await resumeApplication({ lifecycle });
 
   await waitFor(() => expect(store.getState().reminders.status).toBe('blocked'));
   expect(getDates(notifications)).toEqual([]);
@@ -162,7 +158,7 @@ test('reports a scheduling failure and recovers on the next resume', async () =>
   store.dispatch(settingsChanged({ reminderTime: '10:00' }));
   await waitFor(() => expect(store.getState().reminders.status).toBe('failed'));
 
-  resumeApplication(lifecycle);
+  await resumeApplication({ lifecycle });
 
   await waitFor(() => expect(getDates(notifications)).toHaveLength(3));
 });

@@ -4,6 +4,7 @@ import { EXPORT_PART_LIMITS } from '@/constants/transfer';
 import { categoryTable, conflictTable, memoryTable, placeTable, songTable } from '@/services/database/tables';
 import { getNextDownloads } from '@/services/sync/photoQueues';
 import { buildCategory, buildMemory, buildPlace, buildSong } from '@/test/factories';
+import { PROPERTY_OPTIONS } from '@/test/support/arbitraries';
 import { buildZip, parseContent } from '@/test/support/importFixtures';
 import { startStore } from '@/test/support/startStore';
 import { buildPhotoFile, listMemories, readZip, runExport, runImport } from '@/test/support/transfer';
@@ -83,7 +84,7 @@ test('export then restore reproduces every memory, song, place, category and pho
 
       expect(await readJournal(target)).toEqual(await readJournal(source));
     }),
-    { numRuns: 25 },
+    { ...PROPERTY_OPTIONS, numRuns: 25 },
   );
 });
 

@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildReminderNotification } from '@/store/slices/reminders/reminderNotifications';
 import { buildMemory } from '@/test/factories';
 import { createFakeNotifications } from '@/test/fakes/createFakeNotifications';
+import { resumeApplication } from '@/test/support/backgroundWork';
 import { pressButton } from '@/test/support/editorActions';
 import { renderApplication } from '@/test/support/renderApplication';
 
@@ -17,10 +18,6 @@ const getSwitch = () => screen.getByRole('switch', { name: 'Anniversary reminder
 
 async function openSettings(options = {}) {
   return (await renderApplication({ path: 'settings', memories, ...options })).services;
-}
-
-function resumeApplication({ lifecycle }) {
-  return act(async () => ['background', 'active'].forEach(lifecycle.emit));
 }
 
 describe('the reminders switch', () => {

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { PROPERTY_OPTIONS } from '@/test/support/arbitraries';
 import { MONTH_DAYS } from '@/utils/dates';
 
 import { DAY_COUNT, getDayIndexAt, getDayOfMonth, getMonthIndex, toDialPoint } from './geometry';
@@ -21,7 +22,7 @@ test('any number of whole turns in either direction selects the same day', () =>
         expect(getDayIndexAt(dayIndex + turnCount * DAY_COUNT + 0.4)).toBe(dayIndex);
       },
     ),
-    { seed: 366 },
+    PROPERTY_OPTIONS,
   );
 });
 

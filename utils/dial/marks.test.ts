@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 
+import { PROPERTY_OPTIONS } from '@/test/support/arbitraries';
 import { MONTH_DAYS, getDayIndex } from '@/utils/dates';
 
 import { DEGREES_PER_DAY, RADII, getDayIndexAt, getPointAngle } from './geometry';
 import { buildMarkPaths, countMemoriesByDay, getRingLayout } from './marks';
 
 const YEAR = 2027;
-const SEEDED = { seed: 366 };
 
 function buildDateCount(date: string, counts = {}) {
   return { date, personalCount: 1, eventCount: 0, ...counts };
@@ -56,7 +56,7 @@ describe('buildMarkPaths', () => {
           { dayIndex: getDayIndex(monthDay), radius: expect.closeTo(expectedRadius, 1) },
         ]);
       }),
-      SEEDED,
+      PROPERTY_OPTIONS,
     );
   });
 

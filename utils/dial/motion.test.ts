@@ -1,5 +1,7 @@
 import fc from 'fast-check';
 
+import { PROPERTY_OPTIONS } from '@/test/support/arbitraries';
+
 import { DAY_COUNT, DEGREES_PER_DAY, getDayIndexAt, getPolarPoint, getRotationDegrees } from './geometry';
 import {
   findDayWithMemories,
@@ -11,7 +13,6 @@ import {
   shiftDayIndexByMonth,
 } from './motion';
 
-const SEEDED = { seed: 366 };
 const anyPosition = fc.double({ min: -5000, max: 5000, noNaN: true });
 const anyDayIndex = fc.integer({ min: 0, max: DAY_COUNT - 1 });
 const anyAngle = fc.double({ min: -180, max: 180, noNaN: true });
@@ -35,7 +36,7 @@ describe('getDragDelta', () => {
 
         expect(getRotationDegrees(delta)).toBeCloseTo(step);
       }),
-      SEEDED,
+      PROPERTY_OPTIONS,
     );
   });
 
@@ -64,7 +65,7 @@ describe('getReleaseVelocity', () => {
           1,
         );
       }),
-      SEEDED,
+      PROPERTY_OPTIONS,
     );
   });
 
@@ -82,7 +83,7 @@ describe('getFling', () => {
         expect(Number.isInteger(targetPosition)).toBe(true);
         expect(Math.sign(targetPosition - position)).toBe(Math.sign(velocity));
       }),
-      SEEDED,
+      PROPERTY_OPTIONS,
     );
   });
 
@@ -110,7 +111,7 @@ describe('getNearestPosition', () => {
         expect(getDayIndexAt(nearestPosition)).toBe(dayIndex);
         expect(Math.abs(nearestPosition - position)).toBeLessThanOrEqual(DAY_COUNT / 2);
       }),
-      SEEDED,
+      PROPERTY_OPTIONS,
     );
   });
 });
@@ -121,7 +122,7 @@ describe('getTappedDayIndex', () => {
       fc.property(anyPosition, anyDayIndex, anyTouchRadius, (position, dayIndex, radius) => {
         expect(getTappedDayIndex(getDayPoint(dayIndex, position, radius), position, [])).toBe(dayIndex);
       }),
-      SEEDED,
+      PROPERTY_OPTIONS,
     );
   });
 
@@ -133,7 +134,7 @@ describe('getTappedDayIndex', () => {
         );
       }),
       {
-        ...SEEDED,
+        ...PROPERTY_OPTIONS,
         examples: [
           [0, -1],
           [365, 1],

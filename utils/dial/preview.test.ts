@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { buildMemory, buildPhoto } from '@/test/factories';
+import { PROPERTY_OPTIONS } from '@/test/support/arbitraries';
 import { isAnniversary } from '@/utils/anniversaries';
 import { addDays } from '@/utils/dates';
 
@@ -62,7 +63,7 @@ describe('findNextReturnDate', () => {
           ),
         ).toBe(expected);
       }),
-      { seed: 366 },
+      PROPERTY_OPTIONS,
     );
   });
 

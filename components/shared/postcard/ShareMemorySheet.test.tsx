@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor, within } from '@testing-library/react-nativ
 
 import { buildMemory, buildPhoto, buildPlace, buildSong } from '@/test/factories';
 import { createTestServices } from '@/test/fakes/createTestServices';
+import { pressButton } from '@/test/support/editorActions';
 import { renderApplication } from '@/test/support/renderApplication';
 import { getPhotoLocalUri } from '@/utils/photos';
 
@@ -9,7 +10,6 @@ const place = buildPlace();
 const song = buildSong();
 const photos = [buildPhoto(), buildPhoto()];
 
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const getPostcard = () => within(screen.getByTestId('postcard'));
 
 async function openShareSheet({ fields = {}, storedPhotos = [] } = {}) {
