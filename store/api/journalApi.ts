@@ -7,6 +7,8 @@ export const journalApi = createApi({
   reducerPath: 'journalApi',
   baseQuery: fakeBaseQuery<OperationError>(),
   tagTypes: ['Journal', 'Draft', 'WorldEvent', 'Sync'],
+  // The default waits for every pending request, such as a song search or the unpacking of map tiles.
+  invalidationBehavior: 'immediately',
   // SQLite answers faster than a cache of every visited day is worth.
   keepUnusedDataFor: 10,
   endpoints: () => ({}),
