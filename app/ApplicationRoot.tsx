@@ -6,6 +6,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { Provider as StoreProvider } from 'react-redux';
 
 import { useApplicationFonts } from '@/hooks/useApplicationFonts';
+import { ReducedMotionProvider } from '@/hooks/useIsMotionReduced';
 import { ServicesContext } from '@/hooks/useServices';
 import { ThemeProvider } from '@/hooks/useTheme';
 import { DatabaseTooNewError } from '@/services/database/migrateDatabase';
@@ -47,7 +48,9 @@ export function ApplicationRoot({ loadServices }: ApplicationRootProps): ReactNo
       <KeyboardProvider>
         <ServicesContext value={startup.services}>
           <StoreProvider store={startup.store}>
-            <ApplicationContent />
+            <ReducedMotionProvider>
+              <ApplicationContent />
+            </ReducedMotionProvider>
           </StoreProvider>
         </ServicesContext>
       </KeyboardProvider>

@@ -3,7 +3,6 @@ import {
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { AboutScreen } from '@/components/features/about/AboutScreen';
 import { CategoriesScreen } from '@/components/features/categories/CategoriesScreen';
@@ -23,6 +22,7 @@ import { TodayScreen } from '@/components/features/today/TodayScreen';
 import { WidgetsScreen } from '@/components/features/widgets/WidgetsScreen';
 import { WorldEventSettingsScreen } from '@/components/features/worldEventSettings/WorldEventSettingsScreen';
 import { motion } from '@/constants/theme';
+import { useIsMotionReduced } from '@/hooks/useIsMotionReduced';
 import { useAppSelector } from '@/store/hooks';
 import type { RootStackParamList } from '@/types/navigation';
 
@@ -32,7 +32,7 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 
 export function RootNavigator(): ReactNode {
   const hasCompletedOnboarding = useAppSelector((state) => state.settings.hasCompletedOnboarding);
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
 
   // These screens are cards too: iOS would present a native modal above the lock screen and the toasts.
   const sheetOptions: NativeStackNavigationOptions = {

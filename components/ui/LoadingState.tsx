@@ -13,6 +13,7 @@ import Svg, { Circle } from 'react-native-svg';
 
 import { materialColors } from '@/constants/colors';
 import { spacing } from '@/constants/theme';
+import { useIsMotionReduced } from '@/hooks/useIsMotionReduced';
 
 import { Text } from './Text';
 
@@ -26,15 +27,18 @@ interface LoadingStateProps {
 /** A small turning dial. Grows to fill its parent. */
 export function LoadingState({ message, style }: LoadingStateProps): ReactNode {
   const { t } = useTranslation('ui');
+  const isMotionReduced = useIsMotionReduced();
   const rotation = useSharedValue(0);
   const rotationStyle = useAnimatedStyle(() => ({ transform: [{ rotate: `${rotation.get()}deg` }] }));
 
   useEffect(() => {
+    if (isMotionReduced) return undefined;
+    rotation.set(0);
     rotation.set(
       withRepeat(withTiming(360, { duration: REVOLUTION_DURATION_MS, easing: Easing.linear }), -1),
     );
     return () => cancelAnimation(rotation);
-  }, [rotation]);
+  }, [isMotionReduced, rotation]);
 
   return (
     <View

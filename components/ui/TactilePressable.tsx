@@ -7,9 +7,9 @@ import {
   StyleSheet,
   type ViewStyle,
 } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { useHaptics } from '@/hooks/useHaptics';
+import { useIsMotionReduced } from '@/hooks/useIsMotionReduced';
 
 interface TactilePressableProps extends Omit<PressableProps, 'style' | 'children'> {
   /** `sink` suits raised controls; `dim` suits rows and text. */
@@ -27,7 +27,7 @@ export function TactilePressable({
   ...pressableProps
 }: TactilePressableProps): ReactNode {
   const haptics = useHaptics();
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
   const pressedStyle = feedback === 'sink' && !isMotionReduced ? styles.sunk : styles.dimmed;
 
   function handlePress(event: GestureResponderEvent): void {

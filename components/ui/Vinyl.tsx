@@ -10,6 +10,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import Svg, { Circle, Path } from 'react-native-svg';
 
+import { useIsMotionReduced } from '@/hooks/useIsMotionReduced';
 import { useTheme } from '@/hooks/useTheme';
 
 const REVOLUTION_DURATION_MS = 1800;
@@ -40,15 +41,16 @@ export function Vinyl({
   style,
 }: VinylProps): ReactNode {
   const { colors, shadows } = useTheme();
+  const isMotionReduced = useIsMotionReduced();
   const rotation = useSharedValue(0);
   const rotationStyle = useAnimatedStyle(() => ({ transform: [{ rotate: `${rotation.get()}deg` }] }));
 
   useEffect(() => {
-    if (!isSpinning) return undefined;
+    if (!isSpinning || isMotionReduced) return undefined;
     const timing = { duration: REVOLUTION_DURATION_MS, easing: Easing.linear };
     rotation.set(withRepeat(withTiming(rotation.get() + 360, timing), -1));
     return () => cancelAnimation(rotation);
-  }, [isSpinning, rotation]);
+  }, [isMotionReduced, isSpinning, rotation]);
 
   return (
     <View

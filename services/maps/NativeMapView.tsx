@@ -1,7 +1,6 @@
 import { type ReactNode, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { Platform, View } from 'react-native';
 import MapView, { Marker, type Region, UrlTile } from 'react-native-maps';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { MAP_PIN_SIZE, MAX_TILE_LEVEL, MAX_ZOOM, TILE_SIZE_PIXELS, TILE_SIZE_POINTS } from '@/constants/map';
 import { motion } from '@/constants/theme';
@@ -38,6 +37,7 @@ function getZoom(region: Region, size: Size): number {
 export function NativeMapView({
   size,
   colorScheme,
+  isMotionReduced,
   tiles,
   initialCamera,
   markers,
@@ -45,7 +45,6 @@ export function NativeMapView({
   ref,
 }: MapViewProps): ReactNode {
   const mapRef = useRef<MapView>(null);
-  const isMotionReduced = useReducedMotion();
   // A URI escapes braces, so the template is derived from the URI of the first tile.
   const urlTemplate = tiles.files
     .getUri(`${tiles.directory}/0-0-0.png`)

@@ -25,6 +25,7 @@ export interface MapViewHandle {
 export interface MapViewProps {
   size: Size;
   colorScheme: ColorScheme;
+  isMotionReduced: boolean;
   tiles: { files: FileStore; directory: string };
   initialCamera: Camera;
   markers: MapMarker[];

@@ -28,10 +28,11 @@ async function waitForRestPosition(page: Page) {
 }
 
 /** Opens the Wheel and flings it on a paused clock, so the release velocity does not depend on the machine's load. */
-async function openAndFlingDial(page: Page) {
+async function openAndFlingDial(page: Page, onOpened = async () => {}) {
   await page.clock.install();
   await openPreview(page);
   await expect(page.getByTestId('dial-caption')).not.toBeEmpty();
+  await onOpened();
   await page.clock.pauseAt(Date.now() + 600_000);
   const getPoint = await locateDial(page);
   await page.mouse.move(...getPoint(0));
@@ -99,6 +100,14 @@ test('a touch stops a spinning dial and opens nothing', async ({ page }) => {
 test('a fling does not coast under Reduce Motion', async ({ page }) => {
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await openAndFlingDial(page);
+
+  await page.clock.runFor(MAX_FLING_DURATION_MS);
+
+  expect(await getPosition(page)).toBeCloseTo(TODAY_POSITION + FLING_DRAG_DAY_COUNT);
+});
+
+test('a fling does not coast once Reduce Motion is turned on', async ({ page }) => {
+  await openAndFlingDial(page, () => page.emulateMedia({ reducedMotion: 'reduce' }));
 
   await page.clock.runFor(MAX_FLING_DURATION_MS);
 

@@ -3,7 +3,6 @@ import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import {
   type AnimatedStyle,
   useAnimatedStyle,
-  useReducedMotion,
   useSharedValue,
   withSequence,
   withSpring,
@@ -13,6 +12,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { motion } from '@/constants/theme';
 import { useHaptics } from '@/hooks/useHaptics';
+import { useIsMotionReduced } from '@/hooks/useIsMotionReduced';
 import { getSwipeStep } from '@/utils/swipe';
 
 const ACTIVATION_DISTANCE = 20;
@@ -30,7 +30,7 @@ interface DaySwipe {
 
 export function useDaySwipe(onStep: (dayCount: number) => void): DaySwipe {
   const haptics = useHaptics();
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
   const offset = useSharedValue(0);
   const opacity = useSharedValue(1);
   const pageStyle = useAnimatedStyle(() => ({

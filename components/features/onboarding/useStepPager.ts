@@ -1,8 +1,8 @@
 import { useRef, useState, type Ref } from 'react';
 import { useWindowDimensions, type ScrollView, type ScrollViewProps } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { useAndroidBack } from '@/hooks/useAndroidBack';
+import { useIsMotionReduced } from '@/hooks/useIsMotionReduced';
 
 interface StepPager {
   stepIndex: number;
@@ -14,7 +14,7 @@ interface StepPager {
 /** Keeps a paging scroll view and the step index in agreement, for swipes, buttons and Android's Back. */
 export function useStepPager(): StepPager {
   const windowWidth = useWindowDimensions().width;
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
   const [{ width, height }, setPageSize] = useState<StepPager['pageSize']>({ width: windowWidth });
   const [stepIndex, setStepIndex] = useState(0);
   const scrollViewRef = useRef<ScrollView>(null);

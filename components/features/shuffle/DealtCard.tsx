@@ -7,7 +7,6 @@ import Animated, {
   interpolate,
   ReduceMotion,
   useAnimatedStyle,
-  useReducedMotion,
   useSharedValue,
   withDelay,
   withSpring,
@@ -19,6 +18,7 @@ import { Card } from '@/components/ui/Card';
 import { TactilePressable } from '@/components/ui/TactilePressable';
 import { motion } from '@/constants/theme';
 import { useHaptics } from '@/hooks/useHaptics';
+import { useIsMotionReduced } from '@/hooks/useIsMotionReduced';
 import { getSwipeStep } from '@/utils/swipe';
 
 import { CardBack } from './CardBack';
@@ -48,7 +48,7 @@ export function DealtCard({ isDiscarded, onPress, onSwipe, onExited, children }:
   // True until the card is at rest again, so that releasing a drag is not also a press.
   const [isDragged, setIsDragged] = useState(false);
   const haptics = useHaptics();
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
   const exitOffset = useWindowDimensions().width * EXIT_DISTANCE;
   const offset = useSharedValue(0);
   const opacity = useSharedValue(1);

@@ -3,13 +3,13 @@ import { ScrollView, StyleSheet, useWindowDimensions, type FlatList } from 'reac
 import Animated, {
   useAnimatedScrollHandler,
   useAnimatedStyle,
-  useReducedMotion,
   useSharedValue,
   type SharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { spacing } from '@/constants/theme';
+import { useIsMotionReduced } from '@/hooks/useIsMotionReduced';
 
 /** The tilt and shrinkage of a page that is one page width from the centre. */
 const PAGE_TILT_DEGREES = 5;
@@ -39,7 +39,7 @@ export function SequencePager({
   const [{ width, height }, setSize] = useState<{ width: number; height?: number }>({
     width: windowSize.width,
   });
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
   const listRef = useRef<FlatList<string>>(null);
   const scrollPosition = useSharedValue(0);
 
@@ -92,7 +92,7 @@ interface PageProps {
 }
 
 function Page({ index, isCurrent, size, scrollPosition, children }: PageProps): ReactNode {
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
   const offsetStyle = useAnimatedStyle(() => {
     const offset = isMotionReduced ? 0 : Math.max(-1, Math.min(index - scrollPosition.get(), 1));
     return {

@@ -3,7 +3,6 @@ import {
   Easing,
   ReduceMotion,
   cancelAnimation,
-  useReducedMotion,
   useSharedValue,
   withSpring,
   withTiming,
@@ -11,6 +10,7 @@ import {
 } from 'react-native-reanimated';
 
 import { motion } from '@/constants/theme';
+import { useIsMotionReduced } from '@/hooks/useIsMotionReduced';
 import { getFling, getNearestPosition } from '@/utils/dial/motion';
 
 /** Under Reduce Motion, a turn of more days than this fades in. */
@@ -32,7 +32,7 @@ export interface DialMotion {
 
 /** Owns the dial's position and every animation of it. */
 export function useDialMotion(initialDayIndex: number): DialMotion {
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
   const position = useSharedValue(initialDayIndex);
   const targetPosition = useSharedValue(initialDayIndex);
   const scaleOpacity = useSharedValue(1);

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { useIsMotionReduced } from '@/hooks/useIsMotionReduced';
 import { useServices } from '@/hooks/useServices';
 import { useTheme } from '@/hooks/useTheme';
 import type { MapViewProps } from '@/services/maps/types';
@@ -7,7 +8,7 @@ import type { MapTiles } from '@/store/api/placeEndpoints';
 
 import { TileMapView } from './TileMapView';
 
-interface MapCanvasProps extends Omit<MapViewProps, 'tiles' | 'colorScheme'> {
+interface MapCanvasProps extends Omit<MapViewProps, 'tiles' | 'colorScheme' | 'isMotionReduced'> {
   tiles: MapTiles;
   /** A picture of the map, with no gestures. */
   isStatic?: boolean;
@@ -17,7 +18,13 @@ interface MapCanvasProps extends Omit<MapViewProps, 'tiles' | 'colorScheme'> {
 export function MapCanvas({ tiles, isStatic = false, ...props }: MapCanvasProps): ReactNode {
   const { maps, cache } = useServices();
   const { colorScheme } = useTheme();
-  const viewProps = { ...props, colorScheme, tiles: { files: cache, directory: tiles.directory } };
+  const isMotionReduced = useIsMotionReduced();
+  const viewProps = {
+    ...props,
+    colorScheme,
+    isMotionReduced,
+    tiles: { files: cache, directory: tiles.directory },
+  };
   return maps.NativeMapView && !isStatic ? (
     <maps.NativeMapView key={tiles.revision} {...viewProps} />
   ) : (
