@@ -9,6 +9,8 @@ export const journalApi = createApi({
   tagTypes: ['Journal', 'Draft', 'WorldEvent', 'Sync'],
   // The default waits for every pending request, such as a song search or the unpacking of map tiles.
   invalidationBehavior: 'immediately',
+  // By default, any pending request delays every refresh: a saved memory would not show while map tiles unpack.
+  invalidationBehavior: 'immediately',
   // SQLite answers faster than a cache of every visited day is worth.
   keepUnusedDataFor: 10,
   endpoints: () => ({}),
