@@ -9,6 +9,8 @@ export const SWITCH_OPTIONS = {
   journal: ['sample', 'empty', 'large'],
   /** The memory count of the `large` journal. The default is one for every day of ten years. */
   largeSize: ['3653', '100', '10000', '100000'],
+  /** The text size in the browser, from the next reload. A phone uses its own setting. */
+  fontScale: ['1', '1.3', '2'],
   onboarding: ['show', 'skip'],
   premium: ['none', 'weekly', 'yearly', 'lifetime', 'lapsed'],
   offers: ['available', 'slow', 'failed', 'unavailable'],

@@ -6,8 +6,9 @@ import { ApplicationRoot } from '@/app/ApplicationRoot';
 import type { Services } from '@/services/types';
 
 import { loadDevelopmentServices } from '../loadDevelopmentServices';
-import { loadSwitches, parseSwitches, setSwitches } from '../switches';
+import { getSwitch, loadSwitches, parseSwitches, setSwitches } from '../switches';
 import { createBrowserServices } from './createBrowserServices';
+import { emulateFontScale } from './emulateFontScale';
 import { PreviewFrame } from './PreviewFrame';
 
 const MIN_FRAMED_WIDTH = 760;
@@ -40,5 +41,9 @@ export async function loadBrowserRoot(): Promise<ComponentType> {
   document.head.insertAdjacentHTML('beforeend', '<style>textarea { field-sizing: content; }</style>');
 
   const isWideWindow = window.parent === window && window.innerWidth >= MIN_FRAMED_WIDTH;
-  return isWideWindow ? PreviewFrame : PreviewApplication;
+  if (isWideWindow) return PreviewFrame;
+
+  const fontScale = Number(getSwitch('fontScale'));
+  if (fontScale > 1) emulateFontScale(fontScale);
+  return PreviewApplication;
 }

@@ -1,3 +1,5 @@
+import type { Switches } from '@/dev/switches';
+
 import { openPreview } from '../preview';
 import type { ApiServer } from '../sync/startApiServer';
 import type { Tour } from './createTour';
@@ -20,8 +22,8 @@ import {
 } from './settingsStops';
 
 /** Visits every screen and the main sheets, as a new free user who buys Premium and then lapses. */
-export async function runTour(tour: Tour, server: ApiServer) {
-  await openPreview(tour.page, '/', { journal: 'empty', onboarding: 'show' });
+export async function runTour(tour: Tour, server: ApiServer, switches: Partial<Switches> = {}) {
+  await openPreview(tour.page, '/', { journal: 'empty', onboarding: 'show', ...switches });
   await visitOnboarding(tour);
   await visitEmptyTabs(tour);
   await writeMemories(tour);
