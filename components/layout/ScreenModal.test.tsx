@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Modal, Platform, Text } from 'react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { ContentHiddenContext } from '@/hooks/useIsContentHidden';
 import { renderApplication } from '@/test/support/renderApplication';
@@ -13,14 +14,16 @@ function TestModals({
   onDismissed,
 }) {
   return (
-    <ContentHiddenContext value={isContentHidden}>
-      <ScreenModal isVisible={isFirstVisible} onClose={jest.fn()} onDismissed={onDismissed}>
-        <Text>First</Text>
-      </ScreenModal>
-      <ScreenModal isVisible={isSecondVisible} waitsForOtherModals onClose={jest.fn()}>
-        <Text>Second</Text>
-      </ScreenModal>
-    </ContentHiddenContext>
+    <SafeAreaInsetsContext value={{ top: 47, bottom: 34, left: 0, right: 0 }}>
+      <ContentHiddenContext value={isContentHidden}>
+        <ScreenModal isVisible={isFirstVisible} onClose={jest.fn()} onDismissed={onDismissed}>
+          <Text>First</Text>
+        </ScreenModal>
+        <ScreenModal isVisible={isSecondVisible} waitsForOtherModals onClose={jest.fn()}>
+          <Text>Second</Text>
+        </ScreenModal>
+      </ContentHiddenContext>
+    </SafeAreaInsetsContext>
   );
 }
 

@@ -2,6 +2,7 @@ import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'rea
 import { Modal, Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { ModalToastHost } from '@/components/ui/Toast';
 import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
 
 import { useIsFirstModal } from './useIsFirstModal';
@@ -46,7 +47,10 @@ export function ScreenModal({
       onRequestClose={onClose}
       onDismiss={() => setPhase('hidden')}
     >
-      <GestureHandlerRootView>{children}</GestureHandlerRootView>
+      <GestureHandlerRootView>
+        {children}
+        {phase === 'shown' && <ModalToastHost />}
+      </GestureHandlerRootView>
     </Modal>
   );
 }

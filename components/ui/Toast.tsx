@@ -1,12 +1,18 @@
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { useReducedMotion } from 'react-native-reanimated';
-import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, {
+  type ToastConfig,
+  type ToastConfigParams,
+  type ToastShowParams,
+} from 'react-native-toast-message';
 
 import { radii, sizes, spacing } from '@/constants/theme';
 import { useFloatingOffset } from '@/hooks/useBottomClearance';
 import { useIsContentHidden } from '@/hooks/useIsContentHidden';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsMotionReduced } from '@/hooks/useIsMotionReduced';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 import { Button } from './Button';
@@ -16,6 +22,8 @@ import { Text } from './Text';
 
 const SHORT_DURATION_MS = 3500;
 const LONG_DURATION_MS = 7000;
+/** A longer message takes the whole width, above its action. */
+const MAX_INLINE_MESSAGE_LENGTH = 48;
 const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 
 type ToastTone = 'info' | 'success' | 'error';
@@ -48,11 +56,13 @@ export function hideToast(): void {
 
 function ToastMessage({ message, tone = 'info', action }: ToastOptions): ReactNode {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  const isStacked = action !== undefined && (isLargeText || message.length > MAX_INLINE_MESSAGE_LENGTH);
   return (
     <View style={styles.toast}>
       <GlossyFill gradient={tone === 'error' ? 'destructiveButton' : 'tabBar'} borderRadius={radii.pill} />
-      <Icon name={iconByTone[tone]} tone={tone === 'error' ? 'inverse' : 'highlight'} />
-      <Text variant="label" tone="inverse" style={styles.message}>
+      {!isLargeText && <Icon name={iconByTone[tone]} tone={tone === 'error' ? 'inverse' : 'highlight'} />}
+      <Text variant="label" tone="inverse" style={[styles.message, isStacked && styles.stackedMessage]}>
         {message}
       </Text>
       {action && (
@@ -81,7 +91,7 @@ const toastConfig: ToastConfig = {
 export function ToastHost(): ReactNode {
   const bottomOffset = useFloatingOffset() + sizes.tabBar + spacing.md;
   const isContentHidden = useIsContentHidden();
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
   const styles = useStyles();
   // The library avoids the keyboard on iOS only, and an edge-to-edge Android window does not resize.
   const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
@@ -98,6 +108,36 @@ export function ToastHost(): ReactNode {
         animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
       />
     </View>
+  );
+}
+
+/**
+ * Mount inside a native modal, which covers `ToastHost`. The library routes a toast to the host mounted last. A toast
+ * that is still visible on unmount moves to the host below, so that a sheet can offer Undo as it closes.
+ */
+export function ModalToastHost(): ReactNode {
+  const insets = useSafeAreaInsets();
+  const isMotionReduced = useIsMotionReduced();
+  const visibleToast = useRef<ToastShowParams | null>(null);
+
+  useEffect(
+    () => () => {
+      if (visibleToast.current) Toast.show(visibleToast.current);
+    },
+    [],
+  );
+
+  // At the top it covers none of a sheet's buttons.
+  return (
+    <Toast
+      config={toastConfig}
+      type="message"
+      position="top"
+      topOffset={insets.top + spacing.sm}
+      animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
+      onShow={(params) => (visibleToast.current = params)}
+      onHide={() => (visibleToast.current = null)}
+    />
   );
 }
 
@@ -119,5 +159,6 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     boxShadow: shadows.floating,
   },
   message: { flexGrow: 1, flexBasis: '45%', paddingVertical: spacing.md },
+  stackedMessage: { flexBasis: '85%', marginBottom: -spacing.md },
   action: { marginRight: -spacing.xs },
 }));
