@@ -24,6 +24,8 @@ export function useCollapsingHeader({ title, onBack, backIcon, actions }: Header
   const [isCollapsed, setIsCollapsed] = useState(false);
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    // A covered screen can report a last, delayed event with no size and an offset of 0.
+    if (nativeEvent.layoutMeasurement.height === 0) return;
     setIsScrolled(nativeEvent.contentOffset.y > OPAQUE_SCROLL_OFFSET);
     setIsCollapsed(nativeEvent.contentOffset.y > COLLAPSED_SCROLL_OFFSET);
   }
