@@ -6,7 +6,7 @@ import { BuiltInCategorySwitches } from '@/components/shared/BuiltInCategorySwit
 import { CategoryFormSheet } from '@/components/shared/CategoryFormSheet';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Icon } from '@/components/ui/Icon';
-import { LoadingState } from '@/components/ui/LoadingState';
+import { Skeleton } from '@/components/ui/Skeleton';
 import { SectionGroup } from '@/components/ui/SectionGroup';
 import { SectionRow } from '@/components/ui/SectionRow';
 import { useGetCategoriesQuery } from '@/store/api/memoryEndpoints';
@@ -22,7 +22,7 @@ export function CategoriesScreen({ navigation }: RootScreenProps<'Categories'>):
   function renderContent(): ReactNode {
     if (isError)
       return <ErrorState title={t('error.title')} message={t('error.message')} onAction={refetch} />;
-    if (!categories) return <LoadingState />;
+    if (!categories) return <Skeleton layout="rows" />;
     const customCategories = categories.filter((category) => !category.builtIn);
     return (
       <>

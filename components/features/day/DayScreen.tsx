@@ -10,7 +10,7 @@ import { useCollapsingHeader } from '@/components/layout/useCollapsingHeader';
 import { MemoryCard } from '@/components/shared/MemoryCard';
 import { AddButton } from '@/components/ui/AddButton';
 import { ErrorState } from '@/components/ui/ErrorState';
-import { LoadingState } from '@/components/ui/LoadingState';
+import { Skeleton } from '@/components/ui/Skeleton';
 import { sizes, spacing } from '@/constants/theme';
 import { useFloatingOffset } from '@/hooks/useBottomClearance';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
@@ -81,7 +81,7 @@ export function DayScreen({ navigation, route }: RootScreenProps<'Day'>): ReactN
   function renderPlaceholder(): ReactNode {
     if (isError)
       return <ErrorState title={t('error.title')} message={t('error.message')} onAction={refetch} />;
-    if (!memories) return <LoadingState />;
+    if (!memories) return <Skeleton layout="day" />;
     return (
       <DashedPromptCard
         icon="feather"

@@ -1,9 +1,10 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
-import { LoadingState } from '@/components/ui/LoadingState';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { hideToast } from '@/components/ui/Toast';
 import { useServices } from '@/hooks/useServices';
 import type { SessionRequest } from '@/services/database/draftStorage';
 import { useLoadEditorSessionQuery } from '@/store/api/draftEndpoints';
@@ -26,6 +27,9 @@ export function EditorScreen({ route }: RootScreenProps<'Editor'>): ReactNode {
   // False for a draft that the user has just chosen, merged or shared.
   const [announcesDraft, setAnnouncesDraft] = useState(draftId === undefined);
 
+  // A toast about the previous draft or memory would cover the form.
+  useEffect(hideToast, []);
+
   /** Opens the memory or draft `id`, or a new memory if `id` is undefined. */
   function openSession(id?: string): void {
     setAnnouncesDraft(false);
@@ -36,7 +40,7 @@ export function EditorScreen({ route }: RootScreenProps<'Editor'>): ReactNode {
     if (isError) {
       return <ErrorState title={t('load.errorTitle')} message={t('load.errorMessage')} onAction={refetch} />;
     }
-    if (session === undefined) return <LoadingState />;
+    if (session === undefined) return <Skeleton layout="page" />;
     return (
       <EmptyState
         illustration="search"

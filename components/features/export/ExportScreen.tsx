@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Illustration } from '@/components/ui/illustrations/Illustration';
-import { LoadingState } from '@/components/ui/LoadingState';
+import { Skeleton } from '@/components/ui/Skeleton';
 import { Notice } from '@/components/ui/Notice';
 import { usePaywall } from '@/hooks/usePaywall';
 import { useGetJournalTotalsQuery } from '@/store/api/transferEndpoints';
@@ -66,7 +66,7 @@ export function ExportScreen({ navigation }: RootScreenProps<'Export'>): ReactNo
   if (!totals?.memoryCount) {
     return (
       <ScrollScreen {...header} contentStyle={styles.filled}>
-        {!totals && !isError && <LoadingState />}
+        {!totals && !isError && <Skeleton layout="rows" />}
         {!totals && isError && (
           <ErrorState
             title={t('export.loadFailedTitle')}

@@ -7,7 +7,7 @@ import { ShareMemorySheet } from '@/components/shared/postcard/ShareMemorySheet'
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { IconButton } from '@/components/ui/IconButton';
-import { LoadingState } from '@/components/ui/LoadingState';
+import { Skeleton } from '@/components/ui/Skeleton';
 import { useGetMemoryQuery } from '@/store/api/memoryEndpoints';
 import type { MemoryDetails } from '@/types/journal';
 import type { RootScreenProps } from '@/types/navigation';
@@ -29,7 +29,7 @@ export function MemoryDetailScreen({ navigation, route }: RootScreenProps<'Memor
       return (
         <ErrorState title={t('detail.errorTitle')} message={t('detail.errorMessage')} onAction={refetch} />
       );
-    if (currentData === undefined) return <LoadingState />;
+    if (currentData === undefined) return <Skeleton layout="memory" />;
     return (
       <EmptyState
         illustration="search"

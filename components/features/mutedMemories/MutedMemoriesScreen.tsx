@@ -10,7 +10,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
-import { LoadingState } from '@/components/ui/LoadingState';
+import { Skeleton } from '@/components/ui/Skeleton';
 import { Separator } from '@/components/ui/Separator';
 import { spacing } from '@/constants/theme';
 import { useMemoryTitle } from '@/hooks/useMemoryTitle';
@@ -32,7 +32,7 @@ export function MutedMemoriesScreen(): ReactNode {
           onAction={refetch}
         />
       );
-    if (!memories) return <LoadingState />;
+    if (!memories) return <Skeleton layout="rows" />;
     return (
       <EmptyState
         illustration="muted"

@@ -6,7 +6,7 @@ import { ListScreen } from '@/components/layout/ListScreen';
 import { useSongPreview } from '@/components/shared/song/useSongPreview';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
-import { LoadingState } from '@/components/ui/LoadingState';
+import { Skeleton } from '@/components/ui/Skeleton';
 import { useGetPlaylistQuery } from '@/store/api/songEndpoints';
 import type { Song } from '@/types/journal';
 import { getYear } from '@/utils/dates';
@@ -32,7 +32,7 @@ export function PlaylistScreen(): ReactNode {
   }
 
   function renderEmptyList(): ReactElement {
-    if (isLoading) return <LoadingState />;
+    if (isLoading) return <Skeleton layout="rows" />;
     if (isError) {
       return (
         <ErrorState

@@ -7,7 +7,7 @@ import { ListScreen } from '@/components/layout/ListScreen';
 import { Chip } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
-import { LoadingState } from '@/components/ui/LoadingState';
+import { Skeleton } from '@/components/ui/Skeleton';
 import { DELETED_RETENTION_DAYS } from '@/constants/limits';
 import { MINUTE_MS } from '@/constants/time';
 import { useNow } from '@/hooks/useNow';
@@ -38,7 +38,7 @@ export function RecentlyDeletedScreen(): ReactNode {
         <ErrorState title={t('errorTitle')} message={t('memory:detail.errorMessage')} onAction={refetch} />
       );
     }
-    if (!memories) return <LoadingState />;
+    if (!memories) return <Skeleton layout="rows" />;
     if (conflicts.length > 0) return null;
     return (
       <EmptyState
