@@ -20,6 +20,7 @@ import type { PlaceCluster } from '@/utils/placeClusters';
 import { MAP_HEADER_HEIGHT, MapHeader } from './MapHeader';
 import { PlaceCard } from './PlaceCard';
 import { PlaceListCard } from './PlaceListCard';
+import { PLACE_RAIL_HEIGHT, PlaceRail } from './PlaceRail';
 import { useMapSelection } from './useMapSelection';
 
 const CARD_HEIGHT_RATIO = 0.36;
@@ -40,7 +41,7 @@ export function FavouritesMap({ places, tiles, size }: FavouritesMapProps): Reac
   const bottomClearance = useBottomClearance();
   const insets = {
     top: useSafeAreaInsets().top + MAP_HEADER_HEIGHT + MAP_PIN_SIZE.height,
-    bottom: bottomClearance + sizes.touchTarget + spacing.lg,
+    bottom: bottomClearance + PLACE_RAIL_HEIGHT + sizes.touchTarget + spacing.lg,
     horizontal: FIT_MARGIN_POINTS,
   };
   const cardHeight = Math.round(size.height * CARD_HEIGHT_RATIO);
@@ -88,9 +89,12 @@ export function FavouritesMap({ places, tiles, size }: FavouritesMapProps): Reac
       );
     }
     return (
-      <View style={styles.zoomButtons}>
-        <MapZoomButtons camera={camera} onMove={(target) => mapRef.current?.moveCamera(target)} />
-      </View>
+      <>
+        <View style={styles.zoomButtons}>
+          <MapZoomButtons camera={camera} onMove={(target) => mapRef.current?.moveCamera(target)} />
+        </View>
+        <PlaceRail places={places} onSelect={selection.openListedPlace} />
+      </>
     );
   }
 
@@ -121,6 +125,5 @@ const styles = StyleSheet.create({
     flexDirection: 'row-reverse',
     gap: spacing.sm,
     marginRight: spacing.sm,
-    marginBottom: spacing.xs,
   },
 });

@@ -29,7 +29,7 @@ export function MapHeader({ placeCount, children }: { placeCount: number; childr
         subtitle={t('map.subtitle', { count: placeCount })}
         style={styles.title}
       />
-      {children}
+      <View style={[styles.actions, { top: top + spacing.md }]}>{children}</View>
     </View>
   );
 }
@@ -40,12 +40,12 @@ const styles = StyleSheet.create({
     top: 0,
     left: 0,
     right: 0,
-    flexDirection: 'row',
-    gap: spacing.sm,
     paddingHorizontal: spacing.screen,
     paddingBottom: FADE_HEIGHT,
     pointerEvents: 'box-none',
   },
   fade: { position: 'absolute', inset: 0, pointerEvents: 'none' },
-  title: { flex: 1, pointerEvents: 'none' },
+  title: { pointerEvents: 'none' },
+  // Absolute, so that a large subtitle has the whole width.
+  actions: { position: 'absolute', right: spacing.screen, flexDirection: 'row', gap: spacing.sm },
 });

@@ -25,6 +25,14 @@ test('opens with a pin for each favourite place and none for other places', asyn
   expect(pins.map((pin) => pin.props.accessibilityLabel)).toEqual(['Oslo, 1 memory', 'Hydra, 1 memory']);
 });
 
+test('a label under the map opens its place', async () => {
+  await openMap([HYDRA, OSLO]);
+
+  await pressButton('Show Oslo');
+
+  expect(await screen.findByText('A day at Oslo')).toBeOnTheScreen();
+});
+
 test('a pin of places that no zoom separates lists them', async () => {
   await openMap([HYDRA, HARBOUR]);
 

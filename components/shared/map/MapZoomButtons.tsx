@@ -18,13 +18,13 @@ export function MapZoomButtons({ camera, onMove }: MapZoomButtonsProps): ReactNo
   return (
     <>
       <IconButton
-        icon="plus"
+        icon="zoom-in"
         label={t('map.zoomIn')}
         isDisabled={camera.zoom >= MAX_ZOOM}
         onPress={() => changeZoom(1)}
       />
       <IconButton
-        icon="minus"
+        icon="zoom-out"
         label={t('map.zoomOut')}
         isDisabled={camera.zoom <= MIN_ZOOM}
         onPress={() => changeZoom(-1)}

@@ -104,11 +104,12 @@ export async function visitFilledTabs({ page, clickButton, openTab, recordStop }
   await clickButton('shuffle.shuffleAgain');
   await recordStop('shuffle-again', 'shuffle.allSeen');
   await openTab('map');
+  await recordStop('map-overview', 'places.map.openPlace');
   await page
     .getByRole('button', { name: /^Brighton/ })
     .first()
     .click();
-  await recordStop('map', 'places.map.subtitle_one');
+  await recordStop('map', 'places.favourite');
   await openTab('playlist');
   await recordStop('playlist', 'songs.playlist.create');
   await openTab('wheel');
