@@ -10,7 +10,15 @@ export function Separator({ style }: { style?: StyleProp<ViewStyle> }): ReactNod
   return (
     <View aria-hidden style={style}>
       <Svg width="100%" height={1}>
-        <Line x1={0} y1={0.5} x2="100%" y2={0.5} stroke={colors.border} strokeDasharray="3 3" />
+        <Line
+          x1={0}
+          y1={0.5}
+          x2="100%"
+          y2={0.5}
+          stroke={colors.borderStrong}
+          strokeOpacity={0.55}
+          strokeDasharray="3 3"
+        />
       </Svg>
     </View>
   );

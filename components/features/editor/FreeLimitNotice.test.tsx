@@ -53,6 +53,15 @@ test('adds what was typed to the existing memory', async () => {
   expect(await readDrafts(services)).toEqual([]);
 });
 
+test('Keep both opens the Paywall for the date', async () => {
+  await renderApplication({ memories: [memoryOfToday] });
+  await openEditor();
+
+  await pressButton('Keep both');
+
+  expect(await screen.findByText(/^June 14, 2027 already has a memory/)).toBeVisible();
+});
+
 test('buying Premium completes the save', async () => {
   const { services } = await renderApplication({ memories: [memoryOfToday] });
   await saveMemory({ title: 'Evening' });

@@ -6,11 +6,13 @@ import { Text } from '@/components/ui/Text';
 import { useTextInputTheme } from '@/components/ui/TextField';
 import { MAX_NOTE_LENGTH, MAX_TITLE_LENGTH } from '@/constants/limits';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { countCodePoints } from '@/utils/text';
 
 const NOTE_LINE_HEIGHT = 29;
-const MIN_NOTE_LINE_COUNT = 6;
+/** With these counts a blank form ends at the bottom of the screen. */
+const MIN_NOTE_LINE_COUNTS = { short: 4, regular: 9 };
 /** The counter appears once this fraction of the limit is used. */
 const COUNTER_THRESHOLD = 0.85;
 
@@ -25,9 +27,12 @@ export function TextFields({ title, note, onChange }: TextFieldsProps): ReactNod
   const { t } = useTranslation('editor');
   const styles = useStyles();
   const themeProps = useTextInputTheme();
+  const minLineCount = MIN_NOTE_LINE_COUNTS[useIsShortWindow() ? 'short' : 'regular'];
   const noteInput = useRef<TextInput>(null);
   const [noteHeight, setNoteHeight] = useState(0);
   const [lineHeight, setLineHeight] = useState(NOTE_LINE_HEIGHT);
+  // Large text gets fewer lines in the same space.
+  const minNoteHeight = Math.ceil((minLineCount * NOTE_LINE_HEIGHT) / lineHeight) * lineHeight;
 
   return (
     <View style={styles.fields}>
@@ -66,7 +71,7 @@ export function TextFields({ title, note, onChange }: TextFieldsProps): ReactNod
           onChangeText={(text) => onChange({ note: text })}
           multiline
           scrollEnabled={false}
-          style={[styles.input, styles.note, { minHeight: MIN_NOTE_LINE_COUNT * lineHeight }]}
+          style={[styles.input, styles.note, { minHeight: minNoteHeight }]}
         />
       </View>
       <LengthCounter text={note} limit={MAX_NOTE_LENGTH} />

@@ -57,6 +57,7 @@ const useStyles = createThemedStyles(({ colors, radii, shadows, sizes }) => ({
     height: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
+    paddingHorizontal: 3,
     borderRadius: radii.pill,
     borderWidth: 1.5,
     borderColor: 'transparent',

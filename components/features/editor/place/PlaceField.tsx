@@ -66,8 +66,8 @@ export function PlaceField({ place, onChange }: PlaceFieldProps): ReactNode {
 
 const useStyles = createThemedStyles(({ colors, radii, shadows }) => ({
   disc: {
-    width: 40,
-    height: 40,
+    width: 44,
+    height: 44,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,
