@@ -2,32 +2,22 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, type IconName } from '@/components/ui/Icon';
+import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import type { PremiumFeature } from '@/types/premium';
 
-const FEATURES: { feature: PremiumFeature; icon: IconName }[] = [
-  { feature: 'unlimitedMemories', icon: 'infinity' },
-  { feature: 'cloudSync', icon: 'cloud' },
-  { feature: 'calendarSync', icon: 'calendar' },
-  { feature: 'widgets', icon: 'grid' },
-  { feature: 'export', icon: 'archive' },
-];
+import { iconByFeature } from './featureIcons';
 
-interface FeatureListProps {
-  highlightedFeature?: PremiumFeature;
-  /** Adds a check mark to each feature. */
-  isUnlocked?: boolean;
-}
+const FEATURES: PremiumFeature[] = ['unlimitedMemories', 'cloudSync', 'calendarSync', 'widgets', 'export'];
 
-export function FeatureList({ highlightedFeature, isUnlocked = false }: FeatureListProps): ReactNode {
+export function FeatureList({ highlightedFeature }: { highlightedFeature?: PremiumFeature }): ReactNode {
   const { t } = useTranslation('premium');
   return (
-    <View role="list" style={{ gap: isUnlocked ? spacing.lg : spacing.sm }}>
-      {FEATURES.map(({ feature, icon }) => (
+    <View role="list" style={styles.list}>
+      {FEATURES.map((feature) => (
         <View key={feature} role="listitem" style={styles.row}>
-          <Icon name={icon} size={19} tone="highlight" />
+          <Icon name={iconByFeature[feature]} size={19} tone="highlight" />
           <Text
             variant="subtitle"
             tone={feature === highlightedFeature ? 'highlight' : 'inverse'}
@@ -35,7 +25,6 @@ export function FeatureList({ highlightedFeature, isUnlocked = false }: FeatureL
           >
             {t(`features.${feature}`)}
           </Text>
-          {isUnlocked && <Icon name="check" size={18} tone="inverseSecondary" />}
         </View>
       ))}
     </View>
@@ -43,6 +32,7 @@ export function FeatureList({ highlightedFeature, isUnlocked = false }: FeatureL
 }
 
 const styles = StyleSheet.create({
+  list: { gap: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.iconGap },
   label: { flex: 1 },
 });

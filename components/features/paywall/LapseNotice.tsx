@@ -10,8 +10,9 @@ import { SectionRow } from '@/components/ui/SectionRow';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { lapseAcknowledged, selectIsLapseNoticeDue } from '@/store/slices/entitlement/entitlementSlice';
 
+import { KeptJournalCard } from './KeptJournalCard';
+
 const EFFECTS = [
-  { key: 'kept', icon: 'book-open' },
   { key: 'limit', icon: 'edit-3' },
   { key: 'paused', icon: 'pause-circle' },
 ] as const satisfies { key: string; icon: IconName }[];
@@ -46,6 +47,7 @@ export function LapseNotice(): ReactNode {
       footer={footer}
       onClose={dismissNotice}
     >
+      <KeptJournalCard />
       <SectionGroup>
         {EFFECTS.map(({ key, icon }) => (
           <SectionRow

@@ -10,7 +10,7 @@ import { useSubscriptionSummary } from '@/hooks/useSubscriptionSummary';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { useAppSelector } from '@/store/hooks';
 
-import { FeatureList } from './FeatureList';
+import { FeatureShortcuts } from './FeatureShortcuts';
 import { PaywallLayout } from './PaywallLayout';
 
 const SUBSCRIPTION_SETTINGS_URL =
@@ -59,11 +59,14 @@ export function MemberPage({ isNewMember, onClose }: MemberPageProps): ReactNode
             {summary.title}
           </Text>
           <Text variant="caption" tone="onPrint">
+            {t('features.unlimitedMemories')}
+          </Text>
+          <Text variant="caption" tone="onPrint">
             {summary.detail}
           </Text>
         </View>
       </View>
-      <FeatureList isUnlocked />
+      <FeatureShortcuts />
     </PaywallLayout>
   );
 }
@@ -73,13 +76,13 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.iconGap,
-    marginVertical: spacing.sm,
-    padding: spacing.card,
+    paddingVertical: spacing.md,
+    paddingHorizontal: spacing.card,
     borderRadius: radii.card,
     backgroundColor: colors.textInverse,
     boxShadow: `0 0 0 2px ${colors.brass}`,
   },
-  planTexts: { flex: 1, gap: 2 },
+  planTexts: { flex: 1 },
   singleAction: { paddingBottom: spacing.md },
   manage: { marginTop: spacing.sm },
 }));

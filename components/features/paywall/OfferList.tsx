@@ -5,6 +5,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { TactilePressable } from '@/components/ui/TactilePressable';
 import { Text } from '@/components/ui/Text';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { createThemedStyles } from '@/hooks/useTheme';
 import type { Offer, Product } from '@/types/premium';
 
@@ -29,6 +30,7 @@ export function OfferList({ offers, selectedProduct, isDisabled, onSelect }: Off
   const { t } = useTranslation('premium');
   const styles = useStyles();
   const isColumnLayout = useIsColumnLayout();
+  const isLargeText = useIsLargeText();
   return (
     <View
       role="radiogroup"
@@ -41,6 +43,11 @@ export function OfferList({ offers, selectedProduct, isDisabled, onSelect }: Off
         const name = t(`products.${product}.name`);
         const period = t(`products.${product}.period`);
         const detail = weeklyPrice === null ? period : t('offers.weeklyPrice', { price: weeklyPrice });
+        const priceText = (
+          <Text variant="cardTitle" tone={tone}>
+            {price}
+          </Text>
+        );
         return (
           <TactilePressable
             key={product}
@@ -65,6 +72,7 @@ export function OfferList({ offers, selectedProduct, isDisabled, onSelect }: Off
               >
                 {name}
               </Text>
+              {isLargeText && priceText}
               <Text
                 variant="caption"
                 tone={isSelected ? 'onPrint' : 'inverseSecondary'}
@@ -73,9 +81,7 @@ export function OfferList({ offers, selectedProduct, isDisabled, onSelect }: Off
                 {detail}
               </Text>
             </View>
-            <Text variant="cardTitle" tone={tone}>
-              {price}
-            </Text>
+            {!isLargeText && priceText}
           </TactilePressable>
         );
       })}

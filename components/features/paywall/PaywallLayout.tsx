@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Screen } from '@/components/layout/Screen';
 import { DecorativeDial } from '@/components/shared/dial/DecorativeDial';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import { useIsShortScreen } from './useIsShortScreen';
 
@@ -17,18 +18,20 @@ interface PaywallLayoutProps {
   title: string;
   message: string;
   onClose: () => void;
-  /** Pinned under the scrolling content. */
+  /** Pinned under the scrolling content. With large text it scrolls, after the plans. */
   footer: ReactNode;
   children: ReactNode;
 }
 
 export function PaywallLayout({ title, message, onClose, footer, children }: PaywallLayoutProps): ReactNode {
   const { t } = useTranslation('premium');
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const isShortScreen = useIsShortScreen();
-  const dialSize = isShortScreen ? 168 : 220;
+  const dialSize = isShortScreen ? 168 : 208;
   // Large text needs the whole width.
-  const visibleDialWidth = fontScale > 1.3 ? 0 : dialSize * VISIBLE_DIAL_FRACTION;
+  const visibleDialWidth = isLargeText ? 0 : dialSize * VISIBLE_DIAL_FRACTION;
+
+  const footerView = <View style={styles.footer}>{footer}</View>;
 
   return (
     <Screen background="enamel">
@@ -40,7 +43,12 @@ export function PaywallLayout({ title, message, onClose, footer, children }: Pay
             </View>
           )}
           <IconButton icon="x" label={t('close')} variant="enamel" onPress={onClose} style={styles.close} />
-          <View style={[styles.heroTexts, { marginRight: Math.max(visibleDialWidth + 4, spacing.screen) }]}>
+          <View
+            style={[
+              styles.heroTexts,
+              { marginRight: Math.max(visibleDialWidth + spacing.sm, spacing.screen) },
+            ]}
+          >
             <Text variant="sectionLabel" tone="highlight">
               {t('name')}
             </Text>
@@ -53,8 +61,9 @@ export function PaywallLayout({ title, message, onClose, footer, children }: Pay
           </View>
         </View>
         <View style={[styles.body, !isShortScreen && styles.spaciousBody]}>{children}</View>
+        {isLargeText && footerView}
       </ScrollView>
-      <View style={styles.footer}>{footer}</View>
+      {!isLargeText && footerView}
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 
 import { buildSampleEntitlement } from '@/dev/standIns/sampleProducts';
 import { createEntitlements } from '@/services/entitlements/createEntitlements';
+import { buildMemory } from '@/test/factories';
 import { createFakeEntitlements } from '@/test/fakes/createFakeEntitlements';
 import { flushBackgroundWork, resumeApplication } from '@/test/support/backgroundWork';
 import { pressButton } from '@/test/support/editorActions';
@@ -142,6 +143,19 @@ test('a subscriber manages the subscription in the platform’s store', async ()
 });
 
 test.each([
+  ['Cloud sync', 'Cloud sync'],
+  ['Widgets', 'Widgets'],
+  ['Calendar', 'Settings'],
+  ['Export', 'Export'],
+])('a member’s %s shortcut opens %s', async (shortcutName, expectedHeading) => {
+  await renderWithAccount('paywall', 'yearly');
+
+  await pressButton(shortcutName);
+
+  expect(await screen.findByRole('heading', { name: expectedHeading })).toBeVisible();
+});
+
+test.each([
   ['none', {}, 'Free plan · one memory a day'],
   ['yearly', {}, /^Renews June 1\d, 2028$/],
   ['weekly', { willRenew: false }, /^Ends June 2\d, 2027$/],
@@ -155,6 +169,19 @@ test.each([
 });
 
 describe('the lapse notice', () => {
+  test('counts the memories that are kept', async () => {
+    const entitlements = createFakeEntitlements();
+    entitlements.setAccount('lapsed');
+
+    await renderApplication({
+      path: 'settings',
+      memories: [buildMemory(), buildMemory()],
+      services: { entitlements },
+    });
+
+    expect(await screen.findByText('2 memories')).toBeOnTheScreen();
+  });
+
   test('does not return after a relaunch', async () => {
     const { services } = await renderWithAccount('settings', 'lapsed');
     await pressButton('Continue for free');
