@@ -2,13 +2,14 @@ import type { ReactNode } from 'react';
 import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { spacing } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import { Screen } from './Screen';
 import { type HeaderProps, LargeTitle } from './ScreenHeader';
 import { useCollapsingHeader } from './useCollapsingHeader';
 
 interface ScrollScreenProps extends HeaderProps {
-  /** Pinned under the scrolling content. */
+  /** Pinned under the scrolling content. With large text it scrolls, since it could fill half the screen. */
   footer?: ReactNode;
   contentStyle?: StyleProp<ViewStyle>;
   testID?: string;
@@ -24,22 +25,25 @@ export function ScrollScreen({
   ...headerProps
 }: ScrollScreenProps): ReactNode {
   const header = useCollapsingHeader(headerProps);
+  const isLargeText = useIsLargeText();
+  const isFooterPinned = Boolean(footer) && !isLargeText;
   return (
-    <Screen edges={footer ? ['bottom'] : []} testID={testID}>
+    <Screen edges={isFooterPinned ? ['bottom'] : []} testID={testID}>
       {header.headerBar}
       <ScrollView
         {...header.scrollProps}
         contentContainerStyle={[
           header.contentStyle,
           styles.content,
-          Boolean(footer) && styles.aboveFooter,
+          isFooterPinned && styles.aboveFooter,
           contentStyle,
         ]}
       >
         <LargeTitle title={headerProps.title} subtitle={headerProps.subtitle} />
         {children}
+        {footer && isLargeText ? <View style={styles.scrollingFooter}>{footer}</View> : null}
       </ScrollView>
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      {isFooterPinned && <View style={styles.footer}>{footer}</View>}
     </Screen>
   );
 }
@@ -47,5 +51,6 @@ export function ScrollScreen({
 const styles = StyleSheet.create({
   content: { gap: spacing.screen },
   aboveFooter: { paddingBottom: spacing.screen },
+  scrollingFooter: { gap: spacing.sm, marginTop: 'auto' },
   footer: { gap: spacing.sm, paddingTop: spacing.sm, paddingHorizontal: spacing.screen },
 });

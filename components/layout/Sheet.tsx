@@ -12,6 +12,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Grain } from '@/components/ui/Materials';
 import { Text } from '@/components/ui/Text';
 import { motion, spacing } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { createThemedStyles, useTheme } from '@/hooks/useTheme';
 
 import { ScreenModal, type ScreenModalProps } from './ScreenModal';
@@ -26,7 +27,7 @@ export interface SheetProps extends ScreenModalProps {
   subtitle?: string;
   /** Fills the screen's height and adds no scroll view, for content that has its own list. */
   isFullHeight?: boolean;
-  /** Pinned under the content. */
+  /** Pinned under the content. With large text it scrolls, unless `isFullHeight` is set. */
   footer?: ReactNode;
 }
 
@@ -73,6 +74,7 @@ function SheetPanel({
   const { t } = useTranslation('ui');
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isFooterScrolling = useIsLargeText() && !isFullHeight;
   const hiddenOffset = useWindowDimensions().height / 2;
   const offset = useSharedValue(hiddenOffset);
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: Math.max(offset.get(), 0) }] }));
@@ -130,9 +132,10 @@ function SheetPanel({
           contentContainerStyle={styles.content}
         >
           {children}
+          {isFooterScrolling && footer}
         </ScrollView>
       )}
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      {footer && !isFooterScrolling ? <View style={styles.footer}>{footer}</View> : null}
     </Animated.View>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { createThemedStyles, useTheme } from '@/hooks/useTheme';
 
 import { Icon, type IconName } from './Icon';
@@ -46,6 +47,8 @@ export function Button({
   const styles = useStyles();
   const { radii } = useTheme();
   const labelColor = useToneColor(tone);
+  // A large label needs the width of the icon and the padding.
+  const isLargeText = useIsLargeText();
   const isSmall = isCompact || variant === 'text';
   return (
     <TactilePressable
@@ -57,6 +60,7 @@ export function Button({
       style={[
         styles.button,
         isSmall && styles.compact,
+        isLargeText && styles.largeText,
         styles[variant],
         isDisabled && styles.disabled,
         style,
@@ -65,7 +69,7 @@ export function Button({
       {variant === 'primary' && <GlossyFill gradient="primaryButton" borderRadius={radii.button} />}
       {variant === 'destructive' && <GlossyFill gradient="destructiveButton" borderRadius={radii.button} />}
       {isLoading && <ActivityIndicator aria-hidden size="small" color={labelColor} />}
-      {!isLoading && icon && <Icon name={icon} size={isSmall ? 17 : 20} tone={tone} />}
+      {!isLoading && !isLargeText && icon && <Icon name={icon} size={isSmall ? 17 : 20} tone={tone} />}
       <Text variant={isSmall ? 'compactButton' : 'button'} tone={tone} align="center" style={styles.label}>
         {label}
       </Text>
@@ -86,6 +90,7 @@ const useStyles = createThemedStyles(({ colors, radii, shadows, sizes, spacing }
     borderRadius: radii.button,
   },
   compact: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.screen },
+  largeText: { paddingHorizontal: spacing.md },
   primary: { backgroundColor: colors.brass, boxShadow: shadows.raised },
   secondary: {
     backgroundColor: colors.surface,

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 import { Button } from './Button';
@@ -34,11 +35,14 @@ export function Notice({
 }: NoticeProps): ReactNode {
   const { t } = useTranslation('ui');
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const isError = tone === 'error';
   useAnnouncement(title ? `${title}\n${message}` : message);
   return (
     <View style={[styles.notice, isError && styles.error, style]}>
-      <Icon name={icon ?? (isError ? 'alert-circle' : 'info')} tone={isError ? 'accent' : 'secondary'} />
+      {!isLargeText && (
+        <Icon name={icon ?? (isError ? 'alert-circle' : 'info')} tone={isError ? 'accent' : 'secondary'} />
+      )}
       <View style={styles.body}>
         <View accessible role={isError ? 'alert' : undefined} style={styles.texts}>
           {title ? <Text variant="rowTitle">{title}</Text> : null}

@@ -18,6 +18,7 @@ interface SectionRowProps {
   subtitle?: string;
   subtitleTone?: Tone;
   value?: string;
+  /** Omitted with large text, which needs the width. */
   icon?: IconName;
   /** Replaces `icon`. */
   leading?: ReactNode;
@@ -89,7 +90,8 @@ function SectionRowContent({
   const isLargeText = useIsLargeText();
   return (
     <>
-      {leading ?? (icon && <Icon name={icon} tone={isDestructive ? 'accent' : 'secondary'} />)}
+      {leading ??
+        (icon && !isLargeText && <Icon name={icon} tone={isDestructive ? 'accent' : 'secondary'} />)}
       <View style={styles.texts}>
         <Text tone={isDestructive ? 'accent' : 'primary'}>{title}</Text>
         {value && isLargeText ? (

@@ -34,7 +34,13 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onChange(option.value)}
             style={[styles.segment, isSelected && styles.selectedSegment]}
           >
-            <Text variant="label" tone={isSelected ? 'accent' : 'secondary'} align="center">
+            <Text
+              variant="label"
+              tone={isSelected ? 'accent' : 'secondary'}
+              align="center"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
               {option.label}
             </Text>
           </TactilePressable>

@@ -11,6 +11,7 @@ const maxFontScaleByVariant: Partial<Record<TextVariant, number>> = {
   title: 1.3,
   memoryTitle: 1.45,
   heading: 1.65,
+  cardTitle: 1.8,
 };
 
 interface TextProps extends NativeTextProps {

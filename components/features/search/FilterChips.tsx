@@ -7,6 +7,7 @@ import { Chip } from '@/components/ui/Chip';
 import { spacing } from '@/constants/theme';
 import { useCategoryColor } from '@/hooks/useCategoryColor';
 import { useCategoryName } from '@/hooks/useCategoryName';
+import { useTheme } from '@/hooks/useTheme';
 import { useGetCategoriesQuery, useGetDateCountsQuery } from '@/store/api/memoryEndpoints';
 import type { SearchFilters } from '@/types/search';
 import { getYear } from '@/utils/dates';
@@ -24,6 +25,7 @@ interface FilterChipsProps {
 
 export function FilterChips({ filters, onChange }: FilterChipsProps): ReactNode {
   const { t } = useTranslation('search', { keyPrefix: 'filters' });
+  const { colors } = useTheme();
   const getCategoryName = useCategoryName();
   const getCategoryColor = useCategoryColor();
   const { data: categories = [] } = useGetCategoriesQuery();
@@ -77,7 +79,7 @@ export function FilterChips({ filters, onChange }: FilterChipsProps): ReactNode 
         onClose={() => setVisibleSheet(null)}
         title={t('category')}
         options={[
-          { value: null, label: t('anyCategory') },
+          { value: null, label: t('anyCategory'), dotColor: colors.border },
           ...categories.map((category) => ({
             value: category.id,
             label: getCategoryName(category),

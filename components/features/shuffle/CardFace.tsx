@@ -9,6 +9,7 @@ import { IconLabel } from '@/components/ui/IconLabel';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { MemorySummary } from '@/types/journal';
 
 const PADDING = 14;
@@ -30,7 +31,8 @@ export function CardFace({ memory, width, height }: CardFaceProps): ReactNode {
   const { title, photos, place, song } = memory;
   const [photo] = photos;
   const excerpt = memory.excerpt.trim().replace(/\s+/g, ' ');
-  const lineCount = height < COMPACT_HEIGHT ? 1 : 2;
+  const isLargeText = useIsLargeText();
+  const lineCount = height < COMPACT_HEIGHT && !isLargeText ? 1 : 2;
   const isEvent = memory.kind === 'event';
 
   return (
@@ -57,7 +59,7 @@ export function CardFace({ memory, width, height }: CardFaceProps): ReactNode {
         </Text>
       )}
       {(isEvent || place || (photo && song) || photos.length > 1) && (
-        <View style={styles.labels}>
+        <View style={[styles.labels, isLargeText && styles.wrappedLabels]}>
           {isEvent && <IconLabel icon="globe" label={t('worldEvent')} />}
           {place && <IconLabel icon="map-pin" label={place.name} />}
           {photo && song && <IconLabel icon="music" label={song.title} />}
@@ -80,5 +82,6 @@ const styles = StyleSheet.create({
     marginTop: 10,
     marginBottom: 2,
   },
-  labels: { flexDirection: 'row', gap: spacing.md, marginTop: 2 },
+  labels: { flexDirection: 'row', columnGap: spacing.md, marginTop: 2 },
+  wrappedLabels: { flexWrap: 'wrap' },
 });

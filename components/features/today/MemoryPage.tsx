@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { YearsAgoBadge } from '@/components/shared/YearsAgoBadge';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useToday } from '@/hooks/useToday';
 import type { MemorySummary } from '@/types/journal';
@@ -22,12 +23,13 @@ interface MemoryPageProps {
 /** One memory of the sequence under its year: a large print, or a letter when it has no photo. */
 export function MemoryPage({ memory, onOpen }: MemoryPageProps): ReactNode {
   const isShortWindow = useIsShortWindow();
+  const isLargeText = useIsLargeText();
   const yearsAgo = getYearsAgo(memory.date, useToday());
   const [photo] = memory.photos;
   return (
     <>
       <View style={styles.heading}>
-        <View style={[styles.headingTexts, isShortWindow && styles.headingRow]}>
+        <View style={[styles.headingTexts, isShortWindow && !isLargeText && styles.headingRow]}>
           <Text
             role="heading"
             variant="title"

@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { Vinyl } from '@/components/ui/Vinyl';
 import { spacing } from '@/constants/theme';
 import type { TextVariant } from '@/constants/typography';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useMemoryTitle } from '@/hooks/useMemoryTitle';
 import type { MemorySummary } from '@/types/journal';
 import { getMonthDay, LEAP_DAY } from '@/utils/dates';
@@ -24,7 +25,7 @@ interface MemoryPreviewProps {
   titleVariant: TextVariant;
 }
 
-/** A memory's print or record beside its title and the start of its note. */
+/** A memory's print or record beside its title and the start of its note. Large text replaces the picture. */
 export function MemoryPreview({
   memory,
   heading,
@@ -35,6 +36,7 @@ export function MemoryPreview({
 }: MemoryPreviewProps): ReactNode {
   const { t } = useTranslation('memory');
   const getMemoryTitle = useMemoryTitle();
+  const hasPicture = !useIsLargeText();
   const [photo] = memory.photos;
   // An untitled memory takes its title from its note.
   const hasOwnNote = memory.title !== '';
@@ -45,12 +47,12 @@ export function MemoryPreview({
   const hasBody = bodyText !== '' && lineCount > 0;
   return (
     <View style={styles.row}>
-      {photo && (
+      {hasPicture && photo && (
         <PhotoFrame tilt={-3} borderWidth={Math.round(printSize / 20)} style={{ width: printSize }}>
           <MemoryPhoto photoId={photo.id} />
         </PhotoFrame>
       )}
-      {!photo && memory.song && <Vinyl size={printSize * 0.85} />}
+      {hasPicture && !photo && memory.song && <Vinyl size={printSize * 0.85} />}
       <View style={styles.texts}>
         {heading && (
           <View style={styles.heading}>

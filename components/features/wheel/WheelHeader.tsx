@@ -8,6 +8,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { MonthDay } from '@/types/dates';
 import { buildDate, isLocalDate } from '@/utils/dates';
 
@@ -24,6 +25,7 @@ export function WheelHeader({ monthDay, year, onTodayPress }: WheelHeaderProps):
   const { t } = useTranslation('wheel');
   const { formatWeekday } = useDateFormatter();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const date = buildDate(year, monthDay);
   return (
     <View style={styles.header}>
@@ -47,7 +49,11 @@ export function WheelHeader({ monthDay, year, onTodayPress }: WheelHeaderProps):
           {t('header.title')}
         </Text>
       </View>
-      <Chip label={t('header.today')} onPress={onTodayPress} />
+      {isLargeText ? (
+        <IconButton icon="calendar" label={t('header.today')} onPress={onTodayPress} />
+      ) : (
+        <Chip label={t('header.today')} onPress={onTodayPress} />
+      )}
       <IconButton icon="search" label={t('header.search')} onPress={() => navigation.navigate('Search')} />
     </View>
   );

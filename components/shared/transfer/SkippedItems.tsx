@@ -1,12 +1,14 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import { Sheet } from '@/components/layout/Sheet';
+import { Card } from '@/components/ui/Card';
 import type { IconName } from '@/components/ui/Icon';
 import { SectionGroup } from '@/components/ui/SectionGroup';
 import { SectionRow } from '@/components/ui/SectionRow';
 import { Separator } from '@/components/ui/Separator';
+import { radii, spacing } from '@/constants/theme';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import type { SkippedItem, SkipReason } from '@/utils/transfer/types';
 
@@ -59,18 +61,29 @@ export function SkippedItems({ title, items }: { title: string; items: SkippedIt
         title={getTitle(selectedReason)}
         subtitle={t(`skipped.${selectedReason}.cause`)}
       >
-        <FlatList
-          data={getItems(selectedReason)}
-          ItemSeparatorComponent={Separator}
-          renderItem={({ item: { date, source } }) => (
-            <SectionRow
-              icon={ICONS_BY_REASON[selectedReason]}
-              title={date ? formatDate(date) : (source ?? '')}
-              subtitle={date && source}
-            />
-          )}
-        />
+        <Card borderRadius={radii.group} style={styles.card}>
+          <FlatList
+            data={getItems(selectedReason)}
+            ItemSeparatorComponent={RowSeparator}
+            renderItem={({ item: { date, source } }) => (
+              <SectionRow
+                icon={ICONS_BY_REASON[selectedReason]}
+                title={date ? formatDate(date) : (source ?? '')}
+                subtitle={date && source}
+              />
+            )}
+          />
+        </Card>
       </Sheet>
     </>
   );
 }
+
+function RowSeparator(): ReactNode {
+  return <Separator style={styles.separator} />;
+}
+
+const styles = StyleSheet.create({
+  card: { flexShrink: 1, padding: 0 },
+  separator: { marginHorizontal: spacing.card },
+});

@@ -11,6 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { radii, spacing } from '@/constants/theme';
 import { useChangeAnnouncement } from '@/hooks/useAnnouncement';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { settingsChanged } from '@/store/slices/settings/settingsSlice';
 import { addMinutes } from '@/utils/localTime';
@@ -31,6 +32,7 @@ interface ReminderTimeSheetProps {
 /** The chosen time is saved when the sheet closes, so the schedule is rebuilt once. */
 export function ReminderTimeSheet({ isVisible, onClose }: ReminderTimeSheetProps): ReactNode {
   const { t } = useTranslation(['reminders', 'common']);
+  const isLargeText = useIsLargeText();
   const { formatTime } = useDateFormatter();
   const dispatch = useAppDispatch();
   const savedTime = useAppSelector((state) => state.settings.reminderTime);
@@ -86,7 +88,7 @@ export function ReminderTimeSheet({ isVisible, onClose }: ReminderTimeSheetProps
             label={t(`time.presets.${preset.name}`)}
             isSelected={preset.time === time}
             onPress={() => setChosenTime(preset.time)}
-            style={styles.preset}
+            style={[styles.preset, isLargeText && styles.widePreset]}
           />
         ))}
       </View>
@@ -102,5 +104,6 @@ const styles = StyleSheet.create({
   stepper: { alignItems: 'center', gap: spacing.sm },
   time: { flex: 1 },
   presets: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  preset: { flexGrow: 1, flexBasis: '45%', justifyContent: 'center' },
+  preset: { flexGrow: 1, flexBasis: '45%' },
+  widePreset: { flexBasis: '100%' },
 });
