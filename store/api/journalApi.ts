@@ -7,8 +7,6 @@ export const journalApi = createApi({
   reducerPath: 'journalApi',
   baseQuery: fakeBaseQuery<OperationError>(),
   tagTypes: ['Journal', 'Draft', 'WorldEvent', 'Sync'],
-  // The default waits for every pending request, such as a song search or the unpacking of map tiles.
-  invalidationBehavior: 'immediately',
   // By default, any pending request delays every refresh: a saved memory would not show while map tiles unpack.
   invalidationBehavior: 'immediately',
   // SQLite answers faster than a cache of every visited day is worth.
