@@ -30,8 +30,10 @@ export function toPlace({ id, name, region, lat, lng, favourite, source }: Place
 
 /** Returns a function that lists the places in whose name or region each word of a query starts a word. */
 export function createPlaceFilter(places: Place[]): (query: string) => Place[] {
-  const keys = places.map((place) => ` ${toPlaceSearchKey(getPlaceLabel(place))}`);
+  let cachedKeys: string[] | undefined;
   return (query) => {
+    if (query === '') return places;
+    const keys = (cachedKeys ??= places.map((place) => ` ${toPlaceSearchKey(getPlaceLabel(place))}`));
     const prefixes = toPlaceSearchKey(query)
       .split(' ')
       .map((word) => ` ${word}`);

@@ -33,6 +33,8 @@ export function ListScreen<Item>({
       {headerBar}
       <FlatList
         keyboardDismissMode="on-drag"
+        // The default renders 21 screens of rows, all of which render again with the screen.
+        windowSize={7}
         {...scrollProps}
         {...listProps}
         contentContainerStyle={[contentStyle, contentContainerStyle]}

@@ -3,11 +3,15 @@ import type { MemorySummary } from '@/types/journal';
 
 import { createQueryFn } from './createQueryFn';
 import { journalApi } from './journalApi';
+import { getPageRange, OFFSET_PAGINATION } from './pagination';
 
 const mutedMemoryApi = journalApi.injectEndpoints({
   endpoints: (build) => ({
-    getMutedMemories: build.query<MemorySummary[], void>({
-      queryFn: createQueryFn((_, { services }) => getMutedMemories(services.database)),
+    getMutedMemories: build.infiniteQuery<MemorySummary[], void, number>({
+      infiniteQueryOptions: OFFSET_PAGINATION,
+      queryFn: createQueryFn(({ pageParam }, { services }) =>
+        getMutedMemories(services.database, getPageRange(pageParam)),
+      ),
       providesTags: ['Journal'],
     }),
     getMutedMemoryCount: build.query<number, void>({
@@ -17,4 +21,4 @@ const mutedMemoryApi = journalApi.injectEndpoints({
   }),
 });
 
-export const { useGetMutedMemoriesQuery, useGetMutedMemoryCountQuery } = mutedMemoryApi;
+export const { useGetMutedMemoriesInfiniteQuery, useGetMutedMemoryCountQuery } = mutedMemoryApi;

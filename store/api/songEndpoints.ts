@@ -8,6 +8,7 @@ import { formatPlaylistCsv } from '@/utils/songs';
 
 import { createQueryFn, createWriteFn } from './createQueryFn';
 import { journalApi } from './journalApi';
+import { getPageRange, OFFSET_PAGINATION } from './pagination';
 
 const PLAYLIST_FILE_NAME = 'volvelle-playlist.csv';
 
@@ -38,8 +39,11 @@ const songApi = journalApi.injectEndpoints({
       queryFn: createQueryFn((_, { services }) => getPlaylist(services.database)),
       providesTags: ['Journal'],
     }),
-    getSongMemories: build.query<MemorySummary[], string>({
-      queryFn: createQueryFn((songId, { services }) => getSongMemories(services.database, songId)),
+    getSongMemories: build.infiniteQuery<MemorySummary[], string, number>({
+      infiniteQueryOptions: OFFSET_PAGINATION,
+      queryFn: createQueryFn(({ queryArg, pageParam }, { services }) =>
+        getSongMemories(services.database, queryArg, getPageRange(pageParam)),
+      ),
       providesTags: ['Journal'],
     }),
     saveSong: build.mutation<boolean, Song>({
@@ -64,7 +68,7 @@ const songApi = journalApi.injectEndpoints({
 export const {
   useCreatePlaylistMutation,
   useGetPlaylistQuery,
-  useGetSongMemoriesQuery,
+  useGetSongMemoriesInfiniteQuery,
   useLazyGetStoredSongQuery,
   useSaveSongMutation,
   useSearchSongsQuery,

@@ -14,14 +14,15 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { Separator } from '@/components/ui/Separator';
 import { spacing } from '@/constants/theme';
 import { useMemoryTitle } from '@/hooks/useMemoryTitle';
-import { useGetMutedMemoriesQuery } from '@/store/api/mutedMemoryEndpoints';
+import { useGetMutedMemoriesInfiniteQuery } from '@/store/api/mutedMemoryEndpoints';
 
 export function MutedMemoriesScreen(): ReactNode {
   const { t } = useTranslation(['reminders', 'memory']);
   const navigation = useNavigation();
   const getMemoryTitle = useMemoryTitle();
   const setMemoryMuted = useMemoryMuting();
-  const { data: memories, isError, refetch } = useGetMutedMemoriesQuery();
+  const { data, isError, hasNextPage, fetchNextPage, refetch } = useGetMutedMemoriesInfiniteQuery();
+  const memories = data?.pages.flat();
 
   function renderPlaceholder(): ReactElement {
     if (isError)
@@ -49,7 +50,9 @@ export function MutedMemoriesScreen(): ReactNode {
         memories?.length ? <EmptyState isCompact illustration="muted" message={t('muted.subtitle')} /> : null
       }
       onBack={navigation.goBack}
+      testID="muted-memories"
       data={memories}
+      onEndReached={() => hasNextPage && void fetchNextPage()}
       keyExtractor={(memory) => memory.id}
       ListEmptyComponent={renderPlaceholder()}
       renderItem={({ item: memory }) => (

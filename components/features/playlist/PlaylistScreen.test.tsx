@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { MusicAuthorizationError } from '@/services/musicCatalog/types';
+import { PAGE_SIZE } from '@/store/api/pagination';
 import { buildMemory, buildSong } from '@/test/factories';
 import { pressButton } from '@/test/support/editorActions';
 import { renderApplication } from '@/test/support/renderApplication';
@@ -46,6 +47,19 @@ test("leads to a song's memory", async () => {
   await fireEvent.press(await screen.findByText('First dance'));
 
   expect(await screen.findByText('The whole note')).toBeVisible();
+});
+
+test("shows a song's later memories on request", async () => {
+  const firstPage = Array.from({ length: PAGE_SIZE }, () =>
+    buildMemory({ date: '2019-01-01', songId: 'early' }),
+  );
+  const lastMemory = buildMemory({ date: '2026-01-01', songId: 'early', title: 'Last dance' });
+  await renderApplication({ path: 'playlist', songs, memories: [...firstPage, lastMemory] });
+  await pressButton('Song early');
+
+  await pressButton('Show more memories');
+
+  expect(await screen.findByText('Last dance')).toBeVisible();
 });
 
 test('removes a song from the playlist', async () => {

@@ -10,7 +10,7 @@ import { Notice } from '@/components/ui/Notice';
 import { SectionGroup } from '@/components/ui/SectionGroup';
 import { showToast } from '@/components/ui/Toast';
 import { spacing } from '@/constants/theme';
-import { useGetSongMemoriesQuery, useSaveSongMutation } from '@/store/api/songEndpoints';
+import { useGetSongMemoriesInfiniteQuery, useSaveSongMutation } from '@/store/api/songEndpoints';
 import type { Song } from '@/types/journal';
 
 interface SongMemoriesSheetProps {
@@ -22,7 +22,9 @@ interface SongMemoriesSheetProps {
 export function SongMemoriesSheet({ song, isVisible, onClose }: SongMemoriesSheetProps): ReactNode {
   const { t } = useTranslation(['songs', 'common', 'ui']);
   const navigation = useNavigation();
-  const { currentData: memories, isError, refetch } = useGetSongMemoriesQuery(song.id);
+  const { currentData, isError, hasNextPage, isFetchingNextPage, fetchNextPage, refetch } =
+    useGetSongMemoriesInfiniteQuery(song.id);
+  const memories = currentData?.pages.flat();
   const [saveSong] = useSaveSongMutation();
 
   function openMemory(memoryId: string): void {
@@ -72,6 +74,14 @@ export function SongMemoriesSheet({ song, isVisible, onClose }: SongMemoriesShee
             />
           ))}
         </SectionGroup>
+      )}
+      {hasNextPage && (
+        <Button
+          variant="secondary"
+          label={t('playlist.moreMemories')}
+          isLoading={isFetchingNextPage}
+          onPress={() => void fetchNextPage()}
+        />
       )}
     </Sheet>
   );
