@@ -4,39 +4,46 @@ import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
+import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { usePhotoUri } from '@/hooks/usePhotoUri';
 import { useTheme } from '@/hooks/useTheme';
+import type { Photo } from '@/types/journal';
+import { getCoveringRectangle } from '@/utils/photos';
 
 interface MemoryPhotoProps {
-  photoId: string;
+  photo: Photo;
   /** Decodes every pixel, for zooming. */
   isFullResolution?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Fills its parent. Shows a placeholder while the photo's file is missing or unreadable. */
-export function MemoryPhoto({ photoId, isFullResolution = false, style }: MemoryPhotoProps): ReactNode {
+export function MemoryPhoto({ photo, isFullResolution = false, style }: MemoryPhotoProps): ReactNode {
   const { motion } = useTheme();
-  const uri = usePhotoUri(photoId);
+  const uri = usePhotoUri(photo.id);
   const [failedUri, setFailedUri] = useState<string | null>(null);
+  const [frameSize, measureLayout] = useLayoutSize();
   return (
-    <View style={[styles.fill, style]}>
+    <View onLayout={measureLayout} style={[styles.fill, style]}>
       {uri === null || uri === failedUri ? (
         <PhotoPlaceholder />
       ) : (
         <Image
-          testID={`photo-${photoId}`}
+          testID={`photo-${photo.id}`}
           source={{ uri }}
           alt=""
-          recyclingKey={photoId}
+          recyclingKey={photo.id}
           contentFit="cover"
           allowDownscaling={!isFullResolution}
+          // Otherwise iOS decodes and caches every pixel before it downscales. With this it fits the whole photo inside
+          // the view, so a view with the frame's shape instead of the photo's would be blurred.
+          enforceEarlyResizing={!isFullResolution}
           // A disk cache would keep a copy of the photo after the memory is erased.
           cachePolicy="memory"
           transition={motion.fadeDurationMs}
           draggable={false}
           onError={() => setFailedUri(uri)}
-          style={StyleSheet.absoluteFill}
+          style={frameSize ? [styles.image, getCoveringRectangle(photo, frameSize)] : StyleSheet.absoluteFill}
         />
       )}
     </View>
@@ -65,4 +72,5 @@ function PhotoPlaceholder(): ReactNode {
 
 const styles = StyleSheet.create({
   fill: { width: '100%', height: '100%', overflow: 'hidden' },
+  image: { position: 'absolute' },
 });

@@ -67,7 +67,7 @@ function MemoryThumbnail({ memory }: { memory: MemorySummary }): ReactNode {
   if (photo) {
     return (
       <PhotoFrame borderWidth={4} tilt={-2} style={styles.print}>
-        <MemoryPhoto photoId={photo.id} />
+        <MemoryPhoto photo={photo} />
       </PhotoFrame>
     );
   }

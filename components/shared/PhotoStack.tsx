@@ -22,7 +22,7 @@ export function PhotoStack({ photos }: { photos: Photo[] }): ReactNode {
     <View style={styles.stack}>
       {secondPhoto && (
         <PhotoFrame aspectRatio={0.9} tilt={4} style={styles.backPrint}>
-          <MemoryPhoto photoId={secondPhoto.id} />
+          <MemoryPhoto photo={secondPhoto} />
         </PhotoFrame>
       )}
       <PhotoFrame
@@ -31,7 +31,7 @@ export function PhotoStack({ photos }: { photos: Photo[] }): ReactNode {
         hasTape
         style={secondPhoto && styles.frontPrint}
       >
-        <MemoryPhoto photoId={firstPhoto.id} />
+        <MemoryPhoto photo={firstPhoto} />
       </PhotoFrame>
       {photos.length > VISIBLE_PHOTO_COUNT && (
         <View style={styles.count}>

@@ -43,7 +43,7 @@ export function FreeLimitNotice({ draft, memory, onAddToMemory }: FreeLimitNotic
       <View accessible style={styles.summary}>
         {photo ? (
           <PhotoFrame borderWidth={3} tilt={-3} style={styles.print}>
-            <MemoryPhoto photoId={photo.id} />
+            <MemoryPhoto photo={photo} />
           </PhotoFrame>
         ) : (
           <Medallion icon="bookmark" size={THUMBNAIL_SIZE} />

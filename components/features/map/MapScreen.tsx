@@ -6,11 +6,11 @@ import { StyleSheet, View } from 'react-native';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { MapTilesStatus } from '@/components/shared/map/MapTilesStatus';
-import { useLayoutSize } from '@/components/shared/map/useLayoutSize';
 import { useMapTiles } from '@/components/shared/map/useMapTiles';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { LoadingState } from '@/components/ui/LoadingState';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useGetFavouritePlacesQuery } from '@/store/api/placeEndpoints';
 
 import { FavouritesMap } from './FavouritesMap';

@@ -98,7 +98,7 @@ export function PhotoCarousel({ photos, date }: PhotoCarouselProps): ReactNode {
                   </>
                 }
               >
-                {Math.abs(index - pageIndex) <= 1 && <MemoryPhoto photoId={photo.id} />}
+                {Math.abs(index - pageIndex) <= 1 && <MemoryPhoto photo={photo} />}
               </PhotoFrame>
             </TactilePressable>
           </View>

@@ -71,7 +71,7 @@ function PhotoViewerContent({
                     style={[styles.page, { left: photoIndex * width, width }]}
                   >
                     <Animated.View style={[getFittedSize(photo, viewport), viewer.zoomStyle]}>
-                      <MemoryPhoto photoId={photo.id} isFullResolution />
+                      <MemoryPhoto photo={photo} isFullResolution />
                     </Animated.View>
                   </View>
                 ),

@@ -4,11 +4,11 @@ import { View } from 'react-native';
 
 import { MapCanvas } from '@/components/shared/map/MapCanvas';
 import { MapPin } from '@/components/shared/map/MapPin';
-import { useLayoutSize } from '@/components/shared/map/useLayoutSize';
 import { useMapTiles } from '@/components/shared/map/useMapTiles';
 import { Grain } from '@/components/ui/Materials';
 import { Text } from '@/components/ui/Text';
 import { MAP_COLORS } from '@/constants/map';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { createThemedStyles } from '@/hooks/useTheme';
 import type { Place } from '@/types/journal';
 import { fitCamera } from '@/utils/mapGeometry';

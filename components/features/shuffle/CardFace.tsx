@@ -38,7 +38,7 @@ export function CardFace({ memory, width, height }: CardFaceProps): ReactNode {
   return (
     <View style={styles.content}>
       {photo ? (
-        <MemoryPhoto photoId={photo.id} style={styles.photo} />
+        <MemoryPhoto photo={photo} style={styles.photo} />
       ) : (
         <MemoryLetter memory={memory} width={width - 2 * PADDING} height={height - LETTER_MARGIN_HEIGHT} />
       )}

@@ -59,11 +59,11 @@ export function PhotoMemory({ memory, photo, onOpen }: PhotoMemoryProps): ReactN
       <View style={{ width }}>
         {secondPhoto && (
           <PhotoFrame {...frameProps} tilt={3} style={StyleSheet.absoluteFill}>
-            <MemoryPhoto photoId={secondPhoto.id} />
+            <MemoryPhoto photo={secondPhoto} />
           </PhotoFrame>
         )}
         <PhotoFrame {...frameProps} tilt={-1.5} caption={caption} hasTape>
-          <MemoryPhoto photoId={photo.id} />
+          <MemoryPhoto photo={photo} />
         </PhotoFrame>
       </View>
     );

@@ -49,7 +49,7 @@ export function MemoryPreview({
     <View style={styles.row}>
       {hasPicture && photo && (
         <PhotoFrame tilt={-3} borderWidth={Math.round(printSize / 20)} style={{ width: printSize }}>
-          <MemoryPhoto photoId={photo.id} />
+          <MemoryPhoto photo={photo} />
         </PhotoFrame>
       )}
       {hasPicture && !photo && memory.song && <Vinyl size={printSize * 0.85} />}

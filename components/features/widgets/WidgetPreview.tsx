@@ -60,7 +60,7 @@ function TileContent({ tile, size }: WidgetPreviewProps & { tile: WidgetTile }):
   if (tile.photo && size === 'small') {
     return (
       <>
-        <MemoryPhoto photoId={tile.photo.id} />
+        <MemoryPhoto photo={tile.photo} />
         <LinearGradient colors={SCRIM_COLORS} style={styles.caption}>
           <Text {...TEXT_LIMITS} variant="badge" tone="inverse">
             {tile.badge}
@@ -75,7 +75,7 @@ function TileContent({ tile, size }: WidgetPreviewProps & { tile: WidgetTile }):
 
   return (
     <>
-      {tile.photo && <MemoryPhoto photoId={tile.photo.id} style={styles.photo} />}
+      {tile.photo && <MemoryPhoto photo={tile.photo} style={styles.photo} />}
       <View style={styles.texts}>
         <Badge label={tile.badge} allowFontScaling={false} style={styles.badge} />
         <Text {...TEXT_LIMITS} variant={size === 'small' ? 'rowTitle' : 'cardTitle'}>

@@ -53,7 +53,7 @@ export function VersionCard({ version, isCurrent = false }: VersionCardProps): R
         <View style={styles.row}>
           {photos.map((photo, index) => (
             <PhotoFrame key={photo.id} borderWidth={4} tilt={index % 2 ? 2 : -2} style={styles.print}>
-              <MemoryPhoto photoId={photo.id} />
+              <MemoryPhoto photo={photo} />
             </PhotoFrame>
           ))}
         </View>

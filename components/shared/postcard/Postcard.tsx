@@ -10,7 +10,7 @@ import { colorsByScheme } from '@/constants/colors';
 import { spacing } from '@/constants/theme';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { ThemeProvider } from '@/hooks/useTheme';
-import type { MemoryDetails } from '@/types/journal';
+import type { MemoryDetails, Photo } from '@/types/journal';
 
 import { MemoryPhoto } from '../MemoryPhoto';
 import { YearsAgoBadge } from '../YearsAgoBadge';
@@ -29,13 +29,13 @@ const PRINT_BORDER_WIDTH = 7;
 interface PostcardProps {
   memory: MemoryDetails;
   /** Null sets the memory as a letter. */
-  photoId: string | null;
+  photo: Photo | null;
   width: number;
   ref: Ref<View>;
 }
 
 /** The image that is shared. It is light in both colour schemes, and opaque to its corners. */
-export function Postcard({ memory, photoId, width, ref }: PostcardProps): ReactNode {
+export function Postcard({ memory, photo, width, ref }: PostcardProps): ReactNode {
   const { formatStamp } = useDateFormatter();
   const height = Math.round(width / POSTCARD_ASPECT_RATIO);
   const inset = 2 * (BORDER_WIDTH + PADDING);
@@ -47,7 +47,7 @@ export function Postcard({ memory, photoId, width, ref }: PostcardProps): ReactN
         <AirmailStripes width={width} height={height} />
         <View style={styles.paper}>
           <Grain />
-          {photoId === null ? (
+          {photo === null ? (
             <MemoryLetter
               memory={{ ...memory, excerpt: memory.note }}
               width={width - inset}
@@ -67,7 +67,7 @@ export function Postcard({ memory, photoId, width, ref }: PostcardProps): ReactN
                     hasTape
                     style={styles.print}
                   >
-                    <MemoryPhoto photoId={photoId} />
+                    <MemoryPhoto photo={photo} />
                   </PhotoFrame>
                 )}
               </FittedArea>

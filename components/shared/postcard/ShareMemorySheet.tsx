@@ -49,7 +49,7 @@ export function ShareMemorySheet({ memory, isVisible, onClose }: ShareMemoryShee
   const pendingShare = useRef<(() => Promise<void>) | null>(null);
 
   const localPhotos = memory.photos.filter((photo) => photos.getPhotoUri(photo.id) !== null);
-  const photoId = localPhotos[photoIndex % localPhotos.length]?.id ?? null;
+  const shownPhoto = localPhotos[photoIndex % localPhotos.length] ?? null;
   const text = formatMemoryText(memory, formatDate(memory.date));
 
   async function writePostcard(): Promise<SharedFile> {
@@ -126,7 +126,7 @@ export function ShareMemorySheet({ memory, isVisible, onClose }: ShareMemoryShee
       />
       {format === 'postcard' ? (
         <View style={styles.postcardShadow}>
-          <Postcard ref={postcardRef} memory={memory} photoId={photoId} width={width} />
+          <Postcard ref={postcardRef} memory={memory} photo={shownPhoto} width={width} />
         </View>
       ) : (
         <Card style={{ minHeight: width / POSTCARD_ASPECT_RATIO }}>

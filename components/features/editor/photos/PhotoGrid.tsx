@@ -52,7 +52,7 @@ export const PhotoGrid = memo(function PhotoGrid(props: PhotoGridProps): ReactNo
       {photos.map((photo, index) => (
         <PhotoTile
           key={photo.id}
-          photoId={photo.id}
+          photo={photo}
           index={index}
           photoCount={photos.length}
           size={tileSize}

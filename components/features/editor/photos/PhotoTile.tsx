@@ -15,6 +15,7 @@ import { PhotoFrame } from '@/components/ui/PhotoFrame';
 import { TactilePressable } from '@/components/ui/TactilePressable';
 import { motion } from '@/constants/theme';
 import { useHaptics } from '@/hooks/useHaptics';
+import type { Photo } from '@/types/journal';
 import { findNearestTileIndex, getTileOrigin, moveItem } from '@/utils/photoGrid';
 
 import { listPhotoActions, type PhotoAction } from './photoActions';
@@ -24,7 +25,7 @@ const DRAG_SCALE = 1.08;
 const TILT_DEGREES = [-2, 1.5, -1, 2];
 
 interface PhotoTileProps {
-  photoId: string;
+  photo: Photo;
   index: number;
   photoCount: number;
   size: number;
@@ -37,7 +38,8 @@ interface PhotoTileProps {
 
 /** A print that a long press lifts and drags. Screen readers get the same moves as actions. */
 export function PhotoTile(props: PhotoTileProps): ReactNode {
-  const { photoId, index, photoCount, size, displayOrder, onMove } = props;
+  const { photo, index, photoCount, size, displayOrder, onMove } = props;
+  const photoId = photo.id;
   const { t } = useTranslation('editor');
   const haptics = useHaptics();
   const dragOrigin = useSharedValue<{ x: number; y: number } | null>(null);
@@ -97,7 +99,7 @@ export function PhotoTile(props: PhotoTileProps): ReactNode {
           delayLongPress={DRAG_ACTIVATION_MS}
         >
           <PhotoFrame tilt={TILT_DEGREES[index % TILT_DEGREES.length]}>
-            <MemoryPhoto photoId={photoId} />
+            <MemoryPhoto photo={photo} />
           </PhotoFrame>
         </TactilePressable>
       </Animated.View>
