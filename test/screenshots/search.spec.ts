@@ -38,3 +38,11 @@ test('Search', async ({ page }) => {
   await expect(page.getByText('No memories match')).toBeVisible();
   await captureScreenshots(page, 'search-no-results');
 });
+
+test('Search during indexing', async ({ page }) => {
+  await openPreview(page, '/search', { journal: 'large', largeSize: '10000' });
+  await page.getByRole('searchbox').fill('orchard');
+  await expect(page.getByText('Still searching older memories')).toBeVisible();
+  await setSwitches(page, { storage: 'pending' });
+  await captureScreenshots(page, 'search-partial');
+});
