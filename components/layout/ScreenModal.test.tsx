@@ -51,6 +51,17 @@ test('does not call onDismissed when the app lock hides the modal', async () => 
   expect(onDismissed).not.toHaveBeenCalled();
 });
 
+test('shows no content above the app lock during its exit transition', async () => {
+  jest.spyOn(Modal.prototype, 'render').mockImplementation(function () {
+    return this.props.children;
+  });
+  await render(<TestModals />);
+
+  await screen.rerender(<TestModals isContentHidden />);
+
+  expect(screen.queryByText('First')).toBeNull();
+});
+
 test('a modal with waitsForOtherModals opens after the open one closes', async () => {
   await render(<TestModals />);
 

@@ -3,6 +3,7 @@ import { Modal, Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { ModalToastHost } from '@/components/ui/Toast';
+import { useIsContentHidden } from '@/hooks/useIsContentHidden';
 import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
 
 import { useIsFirstModal } from './useIsFirstModal';
@@ -26,6 +27,7 @@ export function ScreenModal({
   waitsForOtherModals = false,
   children,
 }: ScreenModalProps): ReactNode {
+  const isContentHidden = useIsContentHidden();
   const isRequested = useIsScreenVisible() && isVisible;
   const [phase, setPhase] = useState<'hidden' | 'shown' | 'dismissing'>('hidden');
   const isFirst = useIsFirstModal(isRequested || phase !== 'hidden');
@@ -48,7 +50,8 @@ export function ScreenModal({
       onDismiss={() => setPhase('hidden')}
     >
       <GestureHandlerRootView>
-        {children}
+        {/* iOS fades a modal out, which is too late for the app switcher's picture. */}
+        {!isContentHidden && children}
         {phase === 'shown' && <ModalToastHost />}
       </GestureHandlerRootView>
     </Modal>
