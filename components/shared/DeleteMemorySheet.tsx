@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmationSheet } from '@/components/layout/ConfirmationSheet';
 import { showToast } from '@/components/ui/Toast';
 import { DELETED_RETENTION_DAYS } from '@/constants/limits';
+import { usePaywall } from '@/hooks/usePaywall';
+import { useGetIsRestoreLimitedQuery } from '@/store/api/deletionEndpoints';
 import { useDeleteMemoryMutation, useRestoreMemoryMutation } from '@/store/api/memoryEndpoints';
 
 interface DeleteMemorySheetProps {
@@ -13,7 +15,7 @@ interface DeleteMemorySheetProps {
   onDeleted: () => void;
 }
 
-/** Confirms, deletes the memory, and offers Undo in a toast that outlives the screen. */
+/** Confirms, deletes the memory, and offers Undo, if the free limit allows it, in a toast that outlives the screen. */
 export function DeleteMemorySheet({
   memoryId,
   isVisible,
@@ -23,6 +25,8 @@ export function DeleteMemorySheet({
   const { t } = useTranslation('memory');
   const [deleteMemory, { isLoading }] = useDeleteMemoryMutation();
   const [restoreMemory] = useRestoreMemoryMutation();
+  const { isPremium } = usePaywall();
+  const { currentData: isRestoreLimited } = useGetIsRestoreLimitedQuery(memoryId, { skip: isPremium });
 
   async function undoDeletion(): Promise<void> {
     const { data: outcome } = await restoreMemory(memoryId);
@@ -41,7 +45,7 @@ export function DeleteMemorySheet({
     }
     showToast({
       message: t('delete.done'),
-      action: { label: t('undo'), onPress: () => void undoDeletion() },
+      action: isRestoreLimited ? undefined : { label: t('undo'), onPress: () => void undoDeletion() },
     });
     onDeleted();
   }
@@ -51,7 +55,9 @@ export function DeleteMemorySheet({
       isVisible={isVisible}
       onClose={onClose}
       title={t('delete.title')}
-      message={t('delete.message', { dayCount: DELETED_RETENTION_DAYS })}
+      message={t(isRestoreLimited ? 'delete.limitedMessage' : 'delete.message', {
+        dayCount: DELETED_RETENTION_DAYS,
+      })}
       confirmLabel={t('delete.confirm')}
       cancelLabel={t('delete.cancel')}
       isDestructive

@@ -3,9 +3,11 @@ import {
   getDeletedMemories,
   type DeletedMemory,
 } from '@/services/database/deletedMemoryQueries';
+import { exceedsFreeLimit } from '@/services/database/memoryCommands';
+import { memoryTable } from '@/services/database/tables';
 
 import { eraseJournal, type EraseOutcome } from '../eraseJournal';
-import { purgeDeletedMemories } from '../journalWrites';
+import { getWriteContext, purgeDeletedMemories } from '../journalWrites';
 import { createQueryFn } from './createQueryFn';
 import { journalApi } from './journalApi';
 
@@ -17,6 +19,14 @@ const deletionApi = journalApi.injectEndpoints({
     }),
     getDeletedMemoryCount: build.query<number, void>({
       queryFn: createQueryFn((_, { services }) => countDeletedMemories(services.database)),
+      providesTags: ['Journal'],
+    }),
+    /** Whether the free limit would refuse to restore the memory once it is deleted. */
+    getIsRestoreLimited: build.query<boolean, string>({
+      queryFn: createQueryFn(async (memoryId, { services: { database }, dispatch }) => {
+        const memory = await memoryTable.getById(database, memoryId);
+        return memory !== null && exceedsFreeLimit(database, dispatch(getWriteContext()), memory);
+      }),
       providesTags: ['Journal'],
     }),
     purgeMemories: build.mutation<void, string[]>({
@@ -32,5 +42,6 @@ export const {
   useEraseJournalMutation,
   useGetDeletedMemoriesQuery,
   useGetDeletedMemoryCountQuery,
+  useGetIsRestoreLimitedQuery,
   usePurgeMemoriesMutation,
 } = deletionApi;

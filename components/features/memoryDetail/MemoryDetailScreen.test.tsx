@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 
 import { memoryTable } from '@/services/database/tables';
 import { buildMemory, buildPhoto } from '@/test/factories';
+import { flushBackgroundWork } from '@/test/support/backgroundWork';
 import { pressButton } from '@/test/support/editorActions';
 import { renderApplication } from '@/test/support/renderApplication';
 
@@ -84,6 +85,32 @@ describe('deleting', () => {
 
     expect(await screen.findByText(/already has its free memory/)).toBeOnTheScreen();
     expect(await getStoredMemory()).toMatchObject({ retainedUntil: expect.any(Number) });
+  });
+
+  describe('of an extra memory without Premium', () => {
+    async function openExtraMemory() {
+      await renderApplication({
+        memories: [buildMemory(), buildMemory({ id: 'extra' })],
+        path: 'memory/extra',
+      });
+      await pressButton('Delete');
+      await flushBackgroundWork();
+    }
+
+    test('warns that restoring it needs Premium', async () => {
+      await openExtraMemory();
+
+      expect(screen.getByText(/restoring this one needs Premium/)).toBeOnTheScreen();
+    });
+
+    test('offers no Undo, which would be refused', async () => {
+      await openExtraMemory();
+
+      await pressButton('Delete memory');
+
+      await screen.findByText('Memory deleted');
+      expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+    });
   });
 
   test('reports a failed write and stays on the memory', async () => {
