@@ -93,3 +93,30 @@ test('keeps the typed song while the app lock covers the app', async () => {
 
   expect(await screen.findByDisplayValue('Slow Harbour')).toBeOnTheScreen();
 });
+
+describe('a typed song', () => {
+  async function typeSong() {
+    await openPicker({ services: { musicCatalog: null } });
+    await fireEvent.changeText(await screen.findByLabelText('Song title'), 'Our song');
+  }
+
+  test('is still there after the sheet was closed', async () => {
+    await typeSong();
+
+    await pressButton('Close');
+    await pressButton('Add a song');
+
+    expect(screen.getByLabelText('Song title')).toHaveDisplayValue('Our song');
+  });
+
+  test('is gone after it was used and removed', async () => {
+    await typeSong();
+    await pressButton('Use this song');
+    await pressButton('Our song');
+
+    await pressButton('Remove song');
+    await pressButton('Add a song');
+
+    expect(screen.getByLabelText('Song title')).toHaveDisplayValue('');
+  });
+});

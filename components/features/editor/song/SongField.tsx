@@ -20,12 +20,14 @@ interface SongFieldProps {
 export function SongField({ song, onChange }: SongFieldProps): ReactNode {
   const { t } = useTranslation('songs');
   const { isVisible, openSheet, closeSheet } = useSheetVisibility();
-  // Each opening mounts a new sheet, which starts from `song`.
-  const [openCount, setOpenCount] = useState(0);
+  // The first opening after a change mounts a new sheet, which starts from `song`. Until then it keeps its input.
+  const [changeCount, setChangeCount] = useState(0);
+  const [sheetKey, setSheetKey] = useState(0);
   const [getStoredSong] = useLazyGetStoredSongQuery();
 
   function changeSong(newSong: Song | null): void {
     onChange(newSong);
+    setChangeCount((count) => count + 1);
     closeSheet();
   }
 
@@ -47,7 +49,7 @@ export function SongField({ song, onChange }: SongFieldProps): ReactNode {
         subtitle={song?.artist}
         leading={song ? <SongRecord song={song} /> : <Vinyl />}
         onPress={() => {
-          setOpenCount(openCount + 1);
+          setSheetKey(changeCount);
           openSheet();
         }}
         trailing={
@@ -63,7 +65,7 @@ export function SongField({ song, onChange }: SongFieldProps): ReactNode {
         }
       />
       <SongPickerSheet
-        key={openCount}
+        key={sheetKey}
         isVisible={isVisible}
         onClose={closeSheet}
         currentSong={song}
