@@ -20,14 +20,13 @@ export function ListScreen<Item>({
   title,
   subtitle,
   onBack,
-  backIcon,
   actions,
   header,
   children,
   contentContainerStyle,
   ...listProps
 }: ListScreenProps<Item>): ReactNode {
-  const { headerBar, scrollProps, contentStyle } = useCollapsingHeader({ title, onBack, backIcon, actions });
+  const { headerBar, scrollProps, contentStyle } = useCollapsingHeader({ title, onBack, actions });
   return (
     <Screen edges={[]}>
       {headerBar}

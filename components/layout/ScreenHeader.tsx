@@ -17,7 +17,6 @@ export interface HeaderProps {
   subtitle?: string;
   /** Shows a back button. */
   onBack?: () => void;
-  backIcon?: 'back' | 'close';
   /** Controls at the right of the bar. */
   actions?: ReactNode;
 }
@@ -49,14 +48,7 @@ interface HeaderBarProps extends Omit<HeaderProps, 'subtitle'> {
 }
 
 /** The bar pinned to the top of a scrolling screen. */
-export function HeaderBar({
-  title,
-  onBack,
-  backIcon = 'back',
-  actions,
-  isOpaque,
-  isTitleVisible,
-}: HeaderBarProps): ReactNode {
+export function HeaderBar({ title, onBack, actions, isOpaque, isTitleVisible }: HeaderBarProps): ReactNode {
   const { t } = useTranslation('ui');
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -68,9 +60,7 @@ export function HeaderBar({
       <Animated.View style={[styles.background, backgroundStyle]}>
         <Grain />
       </Animated.View>
-      {onBack && (
-        <IconButton icon={backIcon === 'back' ? 'chevron-left' : 'x'} label={t(backIcon)} onPress={onBack} />
-      )}
+      {onBack && <IconButton icon="chevron-left" label={t('back')} onPress={onBack} />}
       <View aria-hidden style={styles.title}>
         {isTitleVisible && (
           <Text variant="cardTitle" numberOfLines={1} maxFontSizeMultiplier={1.4}>

@@ -17,7 +17,7 @@ interface CollapsingHeader {
 }
 
 /** Connects a `HeaderBar` to a scroll view whose content starts with a `LargeTitle`. */
-export function useCollapsingHeader({ title, onBack, backIcon, actions }: HeaderProps): CollapsingHeader {
+export function useCollapsingHeader({ title, onBack, actions }: HeaderProps): CollapsingHeader {
   const insets = useSafeAreaInsets();
   const bottomClearance = useBottomClearance();
   const [isScrolled, setIsScrolled] = useState(false);
@@ -35,7 +35,6 @@ export function useCollapsingHeader({ title, onBack, backIcon, actions }: Header
       <HeaderBar
         title={title}
         onBack={onBack}
-        backIcon={backIcon}
         actions={actions}
         // Without a back button the large title starts inside the bar's area.
         isOpaque={onBack ? isScrolled : isCollapsed}
