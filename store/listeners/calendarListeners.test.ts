@@ -8,6 +8,7 @@ import { deleteMemory, restoreMemory, saveMemory, setMemoryMuted } from '@/servi
 import { memoryTable } from '@/services/database/tables';
 import { buildMemory, buildMemoryInput } from '@/test/factories';
 import { createFakeDeviceCalendar } from '@/test/fakes/createFakeDeviceCalendar';
+import { PROPERTY_OPTIONS } from '@/test/support/arbitraries';
 import { flushBackgroundWork, resumeApplication } from '@/test/support/backgroundWork';
 import { startStore } from '@/test/support/startStore';
 
@@ -116,7 +117,7 @@ describe('events', () => {
         await resumeNextDay(services);
         expect(calendar.onWrite).not.toHaveBeenCalled();
       }),
-      { numRuns: 30 },
+      { ...PROPERTY_OPTIONS, numRuns: 30 },
     );
   });
 });
