@@ -63,7 +63,7 @@ export function HeaderBar({ title, onBack, actions, isOpaque, isTitleVisible }: 
       {onBack && <IconButton icon="chevron-left" label={t('back')} onPress={onBack} />}
       <View aria-hidden style={styles.title}>
         {isTitleVisible && (
-          <Text variant="cardTitle" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+          <Text variant="cardTitle" numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.4}>
             {title}
           </Text>
         )}
