@@ -15,6 +15,10 @@ test.each([
   ]);
 });
 
+test('the compact date abbreviates the Spanish month', () => {
+  expect(createDateFormatter('es', 'ES').formatCompactDate('2022-09-14')).toBe('14 sep. 2022');
+});
+
 test('writes the day of a German stamp as an ordinal', () => {
   expect(createDateFormatter('de', 'DE').formatStamp('2022-06-14')).toBe('Di 14. Juni 2022');
 });

@@ -26,6 +26,8 @@ const MONTH_DAY_FORMATS = {
 export interface DateFormatter {
   /** June 14, 2022 */
   formatDate(date: LocalDate): string;
+  /** As `formatDate`, except in Spanish, whose long form does not fit a chip: `14 jun. 2022`. */
+  formatCompactDate(date: LocalDate): string;
   /** June 14 */
   formatMonthDay(monthDay: MonthDay): string;
   /** Tue 14 Jun 2022 */
@@ -56,6 +58,7 @@ export function createDateFormatter(language: Language, regionCode: string): Dat
 
   return {
     formatDate: (date) => format(date, 'LL'),
+    formatCompactDate: (date) => format(date, locale === 'es' ? 'D MMM YYYY' : 'LL'),
     formatMonthDay: (monthDay) => format(buildDate(REFERENCE_LEAP_YEAR, monthDay), MONTH_DAY_FORMATS[locale]),
     formatStamp: (date) => format(date, locale === 'de' ? 'dd D. MMM YYYY' : 'ddd D MMM YYYY'),
     formatMonthYear: (date) => format(date, 'MMM YYYY'),

@@ -27,7 +27,7 @@ interface DateFieldProps {
 export function DateField({ date, onChange }: DateFieldProps): ReactNode {
   const { t } = useTranslation(['editor', 'common']);
   const today = useToday();
-  const { formatDate, formatWeekday, monthNames } = useDateFormatter();
+  const { formatCompactDate, formatDate, formatWeekday, monthNames } = useDateFormatter();
   const { isVisible, openSheet, closeSheet } = useSheetVisibility();
   const [part, setPart] = useState<DatePart>('day');
   const parsedDate = parseDate(date);
@@ -52,7 +52,7 @@ export function DateField({ date, onChange }: DateFieldProps): ReactNode {
     <>
       <Chip
         icon="calendar"
-        label={formatDate(date)}
+        label={formatCompactDate(date)}
         aria-label={t('date.value', { date: formatDate(date) })}
         onPress={openAtDays}
       />
