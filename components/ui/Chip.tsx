@@ -14,7 +14,7 @@ interface ChipProps {
   icon?: IconName;
   trailingIcon?: IconName;
   dotColor?: string;
-  /** When defined, the chip is a checkbox; otherwise it is a button. */
+  /** When defined, the chip is a checkbox, unless `trailingIcon` marks it as a button that opens a picker. */
   isSelected?: boolean;
   'aria-label'?: string;
   style?: StyleProp<ViewStyle>;
@@ -31,13 +31,14 @@ export function Chip({
   ...pressableProps
 }: ChipProps): ReactNode {
   const styles = useStyles();
+  const isCheckbox = isSelected !== undefined && trailingIcon === undefined;
   const tone = isSelected ? 'inverse' : 'primary';
   return (
     <TactilePressable
       aria-label={label}
       {...pressableProps}
-      role={isSelected === undefined ? 'button' : 'checkbox'}
-      aria-checked={isSelected}
+      role={isCheckbox ? 'checkbox' : 'button'}
+      aria-checked={isCheckbox ? isSelected : undefined}
       style={[styles.chip, isSelected && styles.selected, style]}
     >
       {icon && <Icon name={icon} size={17} tone={tone} />}

@@ -15,7 +15,6 @@ const MEMORIES = [
 const openSearch = (memories = MEMORIES) =>
   renderApplication({ path: 'search', memories, places: [buildPlace({ id: 'hydra' })] });
 const typeQuery = (query) => fireEvent.changeText(screen.getByLabelText('Search your journal'), query);
-const pressFilter = (name) => fireEvent.press(screen.getByRole('checkbox', { name }));
 
 async function findMatches() {
   return (await screen.findAllByTestId('search-match')).map((match) => match.props.children);
@@ -58,7 +57,7 @@ test('a result opens its memory', async () => {
 test('a filter alone lists its memories', async () => {
   await openSearch();
 
-  await pressFilter('Year');
+  await fireEvent.press(screen.getByRole('button', { name: 'Year' }));
   await fireEvent.press(await screen.findByRole('radio', { name: '2024' }));
 
   expect(await screen.findByText('School closed')).toBeVisible();
@@ -67,7 +66,7 @@ test('a filter alone lists its memories', async () => {
 
 test('offers to clear filters that hide every match', async () => {
   await openSearch();
-  await pressFilter('Photo');
+  await fireEvent.press(screen.getByRole('checkbox', { name: 'Photo' }));
   await typeQuery('more');
 
   await pressButton('Clear filters');

@@ -23,7 +23,7 @@ test('Search', async ({ page }) => {
   await expect(page.getByText('Spread across the year')).toBeVisible();
   await captureScreenshots(page, 'search-many-results');
 
-  await page.getByRole('checkbox', { name: 'Year' }).click();
+  await page.getByRole('button', { name: 'Year' }).click();
   await captureScreenshots(page, 'search-year');
   await page.getByRole('radio', { name: 'Any year' }).click();
 
@@ -32,7 +32,7 @@ test('Search', async ({ page }) => {
   await expect(page.getByText('The last ferry to Hydra').last()).toBeVisible();
   await captureScreenshots(page, 'search-filtered');
 
-  await page.getByRole('checkbox', { name: 'Category' }).click();
+  await page.getByRole('button', { name: 'Category' }).click();
   await captureScreenshots(page, 'search-category');
   await page.getByRole('radio', { name: 'Science' }).click();
   await expect(page.getByText('No memories match')).toBeVisible();

@@ -100,6 +100,11 @@ export function FavouritesMap({ places, tiles, size }: FavouritesMapProps): Reac
 
   return (
     <>
+      {/* First, so that screen readers reach the title before the pins. */}
+      <MapHeader placeCount={places.length}>
+        <IconButton icon="maximize" label={t('map.fit')} onPress={selection.fitAllPlaces} />
+        <IconButton icon="list" label={t('map.list')} onPress={selection.listAllPlaces} />
+      </MapHeader>
       <MapCanvas
         ref={mapRef}
         tiles={tiles}
@@ -109,10 +114,6 @@ export function FavouritesMap({ places, tiles, size }: FavouritesMapProps): Reac
         onCameraChange={selection.setCamera}
       />
       <Grain />
-      <MapHeader placeCount={places.length}>
-        <IconButton icon="maximize" label={t('map.fit')} onPress={selection.fitAllPlaces} />
-        <IconButton icon="list" label={t('map.list')} onPress={selection.listAllPlaces} />
-      </MapHeader>
       <View style={[styles.bottom, { bottom: bottomClearance }]}>{renderBottom()}</View>
     </>
   );

@@ -40,6 +40,7 @@ const styles = StyleSheet.create({
     top: 0,
     left: 0,
     right: 0,
+    zIndex: 1,
     paddingHorizontal: spacing.screen,
     paddingBottom: FADE_HEIGHT,
     pointerEvents: 'box-none',

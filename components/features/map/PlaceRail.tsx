@@ -35,6 +35,7 @@ export function PlaceRail({ places, onSelect }: PlaceRailProps): ReactNode {
         <Card
           key={place.id}
           aria-label={t('map.openPlace', { name: place.name })}
+          accessibilityHint={t('memoryCount', { count: place.memoryCount })}
           borderRadius={radii.pill}
           onPress={() => onSelect(place)}
           style={styles.label}
