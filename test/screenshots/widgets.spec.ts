@@ -12,6 +12,7 @@ async function openWidgets(page: Page, switches: Partial<Switches> = {}) {
 
 test('widget help, with Premium and without', async ({ page }) => {
   await openWidgets(page);
+  await expect(page.getByText('The keys to Albert Road')).toBeVisible();
   await captureScreenshots(page, 'widgets');
 
   await setSwitches(page, { premium: 'none' });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
+import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { SectionGroup } from '@/components/ui/SectionGroup';
 import { SectionRow } from '@/components/ui/SectionRow';
@@ -54,17 +55,7 @@ export function WidgetsScreen({ navigation }: RootScreenProps<'Widgets'>): React
         />
       );
     }
-    if (!isPremium) {
-      const onAction = (): void => openPaywall({ feature: 'widgets' });
-      return (
-        <Notice
-          icon="lock"
-          message={t('notices.locked')}
-          actionLabel={t('notices.seePlans')}
-          onAction={onAction}
-        />
-      );
-    }
+    if (!isPremium) return <Notice icon="lock" message={t('notices.locked')} />;
     if (isAppLockEnabled) return <Notice icon="eye-off" message={t('notices.private')} />;
     if (!isEmpty) return null;
     const onAction = (): void => navigation.navigate('Editor');
@@ -88,8 +79,15 @@ export function WidgetsScreen({ navigation }: RootScreenProps<'Widgets'>): React
     );
   }
 
+  const footer = !isPremium && (
+    <Button
+      icon="sparkles"
+      label={t('notices.seePlans')}
+      onPress={() => openPaywall({ feature: 'widgets' })}
+    />
+  );
   return (
-    <ScrollScreen title={t('title')} subtitle={t('subtitle')} onBack={navigation.goBack}>
+    <ScrollScreen title={t('title')} subtitle={t('subtitle')} onBack={navigation.goBack} footer={footer}>
       {renderPreviews()}
       {renderNotice()}
       <SectionGroup title={t('steps.title')} footer={t('steps.footer')}>
