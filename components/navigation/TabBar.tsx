@@ -121,6 +121,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 3,
+    paddingHorizontal: 2,
     borderRadius: sizes.tabBar / 2,
   },
   focusedTab: {

@@ -8,6 +8,7 @@ import { SectionRow } from '@/components/ui/SectionRow';
 import { showToast } from '@/components/ui/Toast';
 import { BUILT_IN_CATEGORY_IDS, BUILT_IN_CATEGORY_KEYS } from '@/constants/builtInCategories';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useTheme } from '@/hooks/useTheme';
 import { useSetCategoryEnabledMutation } from '@/store/api/categoryEndpoints';
 import { useGetCategoriesQuery } from '@/store/api/memoryEndpoints';
@@ -24,6 +25,7 @@ const CATEGORY_ICONS: Record<BuiltInCategoryKey, IconName> = {
 export function BuiltInCategorySwitches(groupProps: { title?: string; footer?: string }): ReactNode {
   const { t } = useTranslation(['categories', 'common']);
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const getErrorMessage = useErrorMessage();
   const { data: categories } = useGetCategoriesQuery();
   const [setCategoryEnabled] = useSetCategoryEnabledMutation();
@@ -43,9 +45,11 @@ export function BuiltInCategorySwitches(groupProps: { title?: string; footer?: s
             title={t(`common:categories.${key}`)}
             subtitle={t(`descriptions.${key}`)}
             leading={
-              <View style={[styles.disc, { backgroundColor: colors.category[key] }]}>
-                <Icon name={CATEGORY_ICONS[key]} size={17} color={colors.surface} />
-              </View>
+              !isLargeText && (
+                <View style={[styles.disc, { backgroundColor: colors.category[key] }]}>
+                  <Icon name={CATEGORY_ICONS[key]} size={17} color={colors.surface} />
+                </View>
+              )
             }
             switchValue={categories?.find(({ id }) => id === categoryId)?.enabled ?? true}
             onSwitchChange={(enabled) => void toggleCategory(categoryId, enabled)}

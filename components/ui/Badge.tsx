@@ -11,16 +11,29 @@ interface BadgeProps {
   tone?: Tone;
   /** False inside a picture of fixed size, such as a postcard. */
   allowFontScaling?: boolean;
+  /** For a card of fixed height, in which the label must not wrap. */
+  maxFontSizeMultiplier?: number;
   style?: StyleProp<ViewStyle>;
 }
 
 /** A rubber stamp. */
-export function Badge({ label, tone = 'accent', allowFontScaling, style }: BadgeProps): ReactNode {
+export function Badge({
+  label,
+  tone = 'accent',
+  allowFontScaling,
+  maxFontSizeMultiplier,
+  style,
+}: BadgeProps): ReactNode {
   const borderColor = useToneColor(tone);
   return (
     <View style={[styles.container, style]}>
       <View style={[styles.stamp, { borderColor }]}>
-        <Text variant="badge" tone={tone} allowFontScaling={allowFontScaling}>
+        <Text
+          variant="badge"
+          tone={tone}
+          allowFontScaling={allowFontScaling}
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
+        >
           {label}
         </Text>
       </View>

@@ -29,6 +29,8 @@ interface ButtonProps {
   isLoading?: boolean;
   isDisabled?: boolean;
   isCompact?: boolean;
+  /** For a button in a header bar. */
+  maxFontSizeMultiplier?: number;
   'aria-label'?: string;
   style?: StyleProp<ViewStyle>;
 }
@@ -41,6 +43,7 @@ export function Button({
   isLoading = false,
   isDisabled = false,
   isCompact = false,
+  maxFontSizeMultiplier,
   style,
   ...pressableProps
 }: ButtonProps): ReactNode {
@@ -70,7 +73,13 @@ export function Button({
       {variant === 'destructive' && <GlossyFill gradient="destructiveButton" borderRadius={radii.button} />}
       {isLoading && <ActivityIndicator aria-hidden size="small" color={labelColor} />}
       {!isLoading && !isLargeText && icon && <Icon name={icon} size={isSmall ? 17 : 20} tone={tone} />}
-      <Text variant={isSmall ? 'compactButton' : 'button'} tone={tone} align="center" style={styles.label}>
+      <Text
+        variant={isSmall ? 'compactButton' : 'button'}
+        tone={tone}
+        align="center"
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        style={styles.label}
+      >
         {label}
       </Text>
     </TactilePressable>
@@ -81,6 +90,7 @@ const useStyles = createThemedStyles(({ colors, radii, shadows, sizes, spacing }
   button: {
     minHeight: sizes.button,
     minWidth: sizes.touchTarget,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

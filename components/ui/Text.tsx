@@ -24,13 +24,14 @@ export function Text({
   variant = 'body',
   tone = 'primary',
   align,
+  maxFontSizeMultiplier = maxFontScaleByVariant[variant] ?? MAX_FONT_SCALE,
   style,
   ...textProps
 }: TextProps): ReactNode {
   const color = useToneColor(tone);
   return (
     <NativeText
-      maxFontSizeMultiplier={maxFontScaleByVariant[variant] ?? MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       {...textProps}
       style={[typography[variant], { color, textAlign: align }, style]}
     />

@@ -127,7 +127,7 @@ export function ModalToastHost(): ReactNode {
     [],
   );
 
-  // At the top it covers none of a sheet's buttons.
+  // At the top it stays clear of a sheet's footer and of the keyboard.
   return (
     <Toast
       config={toastConfig}
@@ -156,7 +156,8 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     paddingHorizontal: spacing.card,
     borderRadius: radii.pill,
     backgroundColor: colors.enamel,
-    boxShadow: shadows.floating,
+    // The ring separates the toast from an enamel screen.
+    boxShadow: `0 0 0 1px ${colors.enamelBorder}, ${shadows.floating}`,
   },
   message: { flexGrow: 1, flexBasis: '45%', paddingVertical: spacing.md },
   stackedMessage: { flexBasis: '85%', marginBottom: -spacing.md },

@@ -90,6 +90,7 @@ test('the free limit, and an existing memory', async ({ page }) => {
   await writeMemory(page);
   await clickButton(page, 'Save');
   await writeMemory(page, 'Swifts', 'First of the year, over the allotments.');
+  await expect(page.getByText('This date already has its memory')).toBeVisible();
   await captureScreenshots(page, 'editor-free-limit');
 
   await clickButton(page, 'Add to that memory');

@@ -22,6 +22,7 @@ test('Memory detail with photos', async ({ page }) => {
 test('Memory detail without photos', async ({ page }) => {
   await openPreview(page, '/day/06-14');
   await page.getByText('Mira rode without stabilisers').click();
+  await expect(page.getByText('Mira rode without stabilisers').last()).toBeVisible();
   await captureScreenshots(page, 'memory-detail-text');
 });
 

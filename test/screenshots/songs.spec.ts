@@ -65,3 +65,14 @@ test('the song form', async ({ page }) => {
   await expect(page.getByText(/Use a web link/)).toBeVisible();
   await captureScreenshots(page, 'song-form');
 });
+
+test('a toast above the song picker', async ({ page }) => {
+  await openSongPicker(page);
+  await page.getByRole('searchbox').fill('slow');
+  await page.getByText('Slow Harbour').waitFor();
+
+  await setSwitches(page, { music: 'failed' });
+  await page.getByRole('button', { name: 'Play a preview of Slow Harbour' }).click();
+  await expect(page.getByRole('dialog').getByText('The preview didn’t play')).toBeVisible();
+  await captureScreenshots(page, 'toast-above-sheet');
+});

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { KeyboardAwareContainer } from '@/components/layout/KeyboardAwareContainer';
@@ -33,6 +33,8 @@ import { useDraftActions } from './useDraftActions';
 import { useExclusiveDraft } from './useExclusiveDraft';
 import { useSheetVisibility } from './useSheetVisibility';
 
+const MAX_HEADER_FONT_SCALE = 1.3;
+
 interface EditorFormProps {
   session: EditorSession;
   /** True if the draft was reopened without the user choosing it. */
@@ -62,7 +64,7 @@ export function EditorForm({ session, isResumed, onOpenSession }: EditorFormProp
         variant="caption"
         tone={autosaveStatus === 'failed' ? 'accent' : 'secondary'}
         align="center"
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
         style={styles.status}
       >
         {t(
@@ -71,6 +73,7 @@ export function EditorForm({ session, isResumed, onOpenSession }: EditorFormProp
       </Text>
       <Button
         isCompact
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
         label={t('common:actions.save')}
         isLoading={actions.isSaving}
         isDisabled={isImporting || (!hasContent(draft) && (hasChanges || !memory))}
@@ -81,17 +84,19 @@ export function EditorForm({ session, isResumed, onOpenSession }: EditorFormProp
 
   return (
     <EditorFrame headerContent={headerContent}>
-      {actions.failureMessage && (
-        <Notice tone="error" message={actions.failureMessage} style={styles.pinned} />
-      )}
-      {draft.omissions.length > 0 && (
-        <Notice
-          tone="error"
-          message={getOmissionMessage(draft.omissions)}
-          onDismiss={() => updateDraft({ omissions: [] })}
-          style={styles.pinned}
-        />
-      )}
+      <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled" style={styles.notices}>
+        {actions.failureMessage && (
+          <Notice tone="error" message={actions.failureMessage} style={styles.pinned} />
+        )}
+        {draft.omissions.length > 0 && (
+          <Notice
+            tone="error"
+            message={getOmissionMessage(draft.omissions)}
+            onDismiss={() => updateDraft({ omissions: [] })}
+            style={styles.pinned}
+          />
+        )}
+      </ScrollView>
       <KeyboardAwareContainer
         keyboardDismissMode="interactive"
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.xl }]}
@@ -148,6 +153,8 @@ export function EditorForm({ session, isResumed, onOpenSession }: EditorFormProp
 
 const styles = StyleSheet.create({
   status: { flex: 1 },
+  // With large text a notice would otherwise leave no room for the form.
+  notices: { flexGrow: 0, flexShrink: 0, maxHeight: '35%' },
   pinned: { marginHorizontal: spacing.screen, marginVertical: spacing.xs },
   content: { gap: spacing.lg, paddingTop: spacing.sm, paddingHorizontal: spacing.screen },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },

@@ -40,7 +40,7 @@ export function EditorFrame({ headerContent, children }: EditorFrameProps): Reac
 }
 
 const useStyles = createThemedStyles(({ colors, colorScheme, radii }) => ({
-  backdrop: { flex: 1, backgroundColor: colors.border },
+  backdrop: { flex: 1, backgroundColor: colorScheme === 'light' ? colors.border : colors.background },
   scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
   page: {
     flex: 1,

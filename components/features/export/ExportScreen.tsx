@@ -26,8 +26,10 @@ export function ExportScreen({ navigation }: RootScreenProps<'Export'>): ReactNo
   const header = { testID: 'export-screen', title: t('export.title'), onBack: navigation.goBack };
 
   if (state.step === 'exporting') {
+    // The key resets the scroll offset on entering and leaving this step.
     return (
       <ScrollScreen
+        key="progress"
         testID={header.testID}
         contentStyle={styles.centered}
         footer={<Button variant="secondary" label={t('cancel')} onPress={cancelTask} />}

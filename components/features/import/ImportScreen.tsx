@@ -60,8 +60,9 @@ export function ImportScreen({ navigation }: RootScreenProps<'Import'>): ReactNo
           />
         </>
       );
+      // The key resets the scroll offset on entering and leaving this step.
       return (
-        <ScrollScreen {...header} subtitle={t('import.previewSubtitle')} footer={footer}>
+        <ScrollScreen key="preview" {...header} subtitle={t('import.previewSubtitle')} footer={footer}>
           <JournalPlate
             stamp={t(`formats.${journal.format}`)}
             headline={count > 0 ? t('import.newEntryCount', { count }) : t('import.nothingNew')}

@@ -68,10 +68,10 @@ function StepTexts({ step, align }: { step: Step; align: 'left' | 'center' }): R
 const useStyles = createThemedStyles(({ colors, spacing }) => ({
   card: {
     flexGrow: 1,
-    gap: spacing.md,
+    gap: spacing.screen,
     paddingHorizontal: 28,
     paddingTop: spacing.section,
-    paddingBottom: 44,
+    paddingBottom: 36,
   },
   frame: {
     position: 'absolute',

@@ -45,7 +45,7 @@ export function FeatureShortcuts(): ReactNode {
           </Text>
           {!isShortScreen && (
             <Text variant="caption" tone="inverseSecondary">
-              {t(`features.${feature}`)}
+              {t(`reasons.${feature}.title`)}
             </Text>
           )}
         </TactilePressable>

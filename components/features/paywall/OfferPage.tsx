@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useGetOffersQuery } from '@/store/api/purchaseEndpoints';
 import { useAppSelector } from '@/store/hooks';
 import type { LocalDate } from '@/types/dates';
@@ -25,6 +26,7 @@ interface OfferPageProps {
 export function OfferPage({ feature, date, flow, onClose }: OfferPageProps): ReactNode {
   const { t } = useTranslation('premium');
   const { formatDate } = useDateFormatter();
+  const isLargeText = useIsLargeText();
   const isLapsed = useAppSelector((state) => state.entitlement.status === 'lapsed');
   const { data: offers = [], isFetching, isError, refetch } = useGetOffersQuery();
   const [preferredProduct, setPreferredProduct] = useState<Product>('yearly');
@@ -80,6 +82,11 @@ export function OfferPage({ feature, date, flow, onClose }: OfferPageProps): Rea
     );
   }
 
+  // It replaces the features. With large text those are off the screen, so it precedes the buttons.
+  const problemNotice = flow.problem && (
+    <EnamelNotice icon="alert-circle" message={t(`problems.${flow.problem}`)} />
+  );
+
   const footer = (
     <>
       {renderMainAction()}
@@ -103,12 +110,9 @@ export function OfferPage({ feature, date, flow, onClose }: OfferPageProps): Rea
       footer={footer}
       onClose={onClose}
     >
-      {flow.problem ? (
-        <EnamelNotice icon="alert-circle" message={t(`problems.${flow.problem}`)} />
-      ) : (
-        <FeatureList highlightedFeature={feature} />
-      )}
+      {problemNotice && !isLargeText ? problemNotice : <FeatureList highlightedFeature={feature} />}
       {renderOffers()}
+      {isLargeText && problemNotice}
     </PaywallLayout>
   );
 }

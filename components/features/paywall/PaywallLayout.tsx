@@ -36,7 +36,7 @@ export function PaywallLayout({ title, message, onClose, footer, children }: Pay
   return (
     <Screen background="enamel">
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-        <View style={styles.hero}>
+        <View style={[styles.hero, isShortScreen && styles.compactHero]}>
           {visibleDialWidth > 0 && (
             <View aria-hidden style={[styles.dial, { right: visibleDialWidth - dialSize }]}>
               <DecorativeDial size={dialSize} />
@@ -46,7 +46,7 @@ export function PaywallLayout({ title, message, onClose, footer, children }: Pay
           <View
             style={[
               styles.heroTexts,
-              { marginRight: Math.max(visibleDialWidth + spacing.sm, spacing.screen) },
+              { marginRight: Math.max(visibleDialWidth + spacing.xs, spacing.screen) },
             ]}
           >
             <Text variant="sectionLabel" tone="highlight">
@@ -71,6 +71,7 @@ export function PaywallLayout({ title, message, onClose, footer, children }: Pay
 const styles = StyleSheet.create({
   content: { flexGrow: 1, overflow: 'hidden', paddingBottom: spacing.xs },
   hero: { gap: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.md },
+  compactHero: { gap: spacing.xs },
   heroTexts: { gap: 6, marginLeft: spacing.screen },
   dial: { position: 'absolute', top: spacing.sm, transform: [{ rotate: '-14deg' }], pointerEvents: 'none' },
   body: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.screen },

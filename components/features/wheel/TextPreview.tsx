@@ -21,7 +21,7 @@ export function TextPreview({ stamp, label, title, titleLineCount, footnote }: T
   return (
     <>
       <View style={styles.heading}>
-        <Badge label={stamp} />
+        <Badge label={stamp} maxFontSizeMultiplier={1.4} />
         {!isLargeText && label}
       </View>
       <Text variant="rowTitle" numberOfLines={titleLineCount}>
