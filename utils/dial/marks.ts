@@ -94,24 +94,24 @@ export function buildRingsPath({ radii }: RingLayout): string {
 /** By ring radius, then day index. Formatting coordinates is most of the cost of a redraw. */
 const dotCommandsByRadius = new Map<number, string[]>();
 
-function getDotCommand(radius: number, dayIndex: number): string {
-  if (!dotCommandsByRadius.has(radius)) dotCommandsByRadius.set(radius, new Array<string>(DAY_COUNT));
-  // The segment has a length because not every renderer draws the caps of an empty one.
-  return (dotCommandsByRadius.get(radius)![dayIndex] ??=
-    `M${formatPolarPoint(radius, dayIndex * DEGREES_PER_DAY)}h.01`);
+function buildRingDots(radius: number, ringIndex: number, ringMasks: number[]): string {
+  const commands = dotCommandsByRadius.get(radius) ?? new Array<string>(DAY_COUNT);
+  dotCommandsByRadius.set(radius, commands);
+  let path = '';
+  ringMasks.forEach((ringMask, dayIndex) => {
+    // The segment has a length because not every renderer draws the caps of an empty one.
+    if (includesRing(ringMask, ringIndex))
+      path += commands[dayIndex] ??= `M${formatPolarPoint(radius, dayIndex * DEGREES_PER_DAY)}h.01`;
+  });
+  return path;
 }
 
 /** Builds two paths whatever the number of `dateCounts`, which keeps the dial's SVG element count constant. */
 export function buildMarkPaths(dateCounts: readonly DialDateCount[], layout: RingLayout): MarkPaths {
-  const dots: string[] = [];
-  buildRingMasks(dateCounts, layout).forEach((ringMask, dayIndex) => {
-    layout.radii.forEach((radius, ringIndex) => {
-      if (includesRing(ringMask, ringIndex)) dots.push(getDotCommand(radius, dayIndex));
-    });
-  });
+  const ringMasks = buildRingMasks(dateCounts, layout);
   const memoryCounts = countMemoriesByDay(dateCounts, layout.year);
   return {
-    dots: dots.join(''),
+    dots: layout.radii.map((radius, ringIndex) => buildRingDots(radius, ringIndex, ringMasks)).join(''),
     ticks: MEMORY_TICK_PATHS.filter((_, dayIndex) => memoryCounts[dayIndex]).join(''),
   };
 }
