@@ -5,11 +5,11 @@ const port = Number(process.env.PREVIEW_PORT ?? 8082);
 const baseURL = `http://localhost:${port}`;
 
 export default defineConfig({
+  globalSetup: './test/support/compilePreview.ts',
   timeout: 180_000,
-  expect: { timeout: 20_000 },
+  // The browser can take this long to encode a camera's photo on a busy machine.
+  expect: { timeout: 60_000 },
   workers: 1,
-  // A test that passes on a retry is reported as flaky.
-  retries: process.env.CI ? 2 : 0,
   reporter: 'list',
   forbidOnly: Boolean(process.env.CI),
   use: {
