@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
+import { materialColors } from '@/constants/colors';
 import { radii, spacing } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
@@ -22,7 +23,7 @@ export function SearchProgressCard({ progress }: { progress: number }): ReactNod
           {t('message')}
         </Text>
       </View>
-      <ProgressBar progress={progress} label={t('title')} />
+      <ProgressBar progress={progress} label={t('title')} style={styles.track} />
     </Card>
   );
 }
@@ -30,4 +31,5 @@ export function SearchProgressCard({ progress }: { progress: number }): ReactNod
 const styles = StyleSheet.create({
   card: { gap: spacing.md, marginBottom: spacing.lg },
   texts: { gap: spacing.xs },
+  track: { backgroundColor: materialColors.enamelInset },
 });
