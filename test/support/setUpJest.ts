@@ -1,6 +1,7 @@
 import '@testing-library/react-native/dont-cleanup-after-each';
 
 import { cleanup, configure } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 import { setUpTranslations } from '@/services/locale/setUpTranslations';
@@ -17,6 +18,8 @@ afterEach(cleanup);
 
 setUpTests();
 setUpTranslations('en');
+// React Native's mock reports a `fontScale` of 2, which selects the large-text layouts.
+Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
 // With a cold cache, a screen's modules are compiled while a test waits for the screen.
 configure({ asyncUtilTimeout: 45_000 });
 // React's development build captures a stack trace for every element, and Jest's limit is 100 frames.
