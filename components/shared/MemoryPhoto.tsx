@@ -43,7 +43,11 @@ export function MemoryPhoto({ photo, isFullResolution = false, style }: MemoryPh
           transition={motion.fadeDurationMs}
           draggable={false}
           onError={() => setFailedUri(uri)}
-          style={frameSize ? [styles.image, getCoveringRectangle(photo, frameSize)] : StyleSheet.absoluteFill}
+          style={
+            frameSize && !isFullResolution
+              ? [styles.image, getCoveringRectangle(photo, frameSize)]
+              : StyleSheet.absoluteFill
+          }
         />
       )}
     </View>
