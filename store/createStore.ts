@@ -26,6 +26,8 @@ export type AppStore = Omit<Store<RootState>, 'dispatch'> & { dispatch: AppDispa
 const LISTENER_REGISTRATIONS = [
   registerLifecycleListeners,
   registerSettingsListeners,
+  // Before the other listeners of `journalChanged`, so that an upload does not queue behind their queries.
+  registerSyncListeners,
   registerJournalListeners,
   registerEntitlementListeners,
   registerAppLockListeners,
@@ -34,7 +36,6 @@ const LISTENER_REGISTRATIONS = [
   registerWidgetListeners,
   registerCalendarListeners,
   registerWorldEventListeners,
-  registerSyncListeners,
   registerTransferListeners,
   registerSearchListeners,
 ];
