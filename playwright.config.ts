@@ -10,6 +10,8 @@ export default defineConfig({
   // The browser can take this long to encode a camera's photo on a busy machine.
   expect: { timeout: 60_000 },
   workers: 1,
+  // A test that passes on a retry is reported as flaky.
+  retries: process.env.CI ? 2 : 0,
   reporter: 'list',
   forbidOnly: Boolean(process.env.CI),
   use: {
