@@ -31,5 +31,5 @@ export function SearchProgressCard({ progress }: { progress: number }): ReactNod
 const styles = StyleSheet.create({
   card: { gap: spacing.md, marginBottom: spacing.lg },
   texts: { gap: spacing.xs },
-  track: { backgroundColor: materialColors.enamelInset },
+  track: { backgroundColor: materialColors.enamelInset, boxShadow: 'none' },
 });
